@@ -1,0 +1,4 @@
+export * from './easeOff';
+export * from './note';
+export * from './thresholds';
+export * from './urgentSigns';

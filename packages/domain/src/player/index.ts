@@ -1,0 +1,4 @@
+export * from './cues';
+export * from './playerReducer';
+export * from './playerState';
+export * from './sessionRecord';

@@ -1,0 +1,6 @@
+export * from './catalog';
+export * from './holdTarget';
+export * from './programProgress';
+export * from './recommendation';
+export * from './startGate';
+export * from './template';

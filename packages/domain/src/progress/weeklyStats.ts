@@ -1,0 +1,76 @@
+import { PLANNED_SESSIONS_PER_WEEK, sumSessionCredit } from '../program';
+import type { LocalDate, PracticeHistory, Session } from '../records';
+import { addCalendarDays, countCalendarDays, DAYS_PER_WEEK, toLocalDate } from '../time';
+
+/** One 7-day period. Periods are independent of program weeks, which can end after 4 days. */
+export interface WeeklyStats {
+  startDate: LocalDate;
+  endDate: LocalDate;
+  sessions: Session[];
+  credit: number;
+  practisedDayCount: number;
+  /** From 0 to 1. */
+  adherence: number;
+  /** From 0 to 1. */
+  regularity: number;
+}
+
+export function getAdherence(credit: number, plannedCount: number): number {
+  return Math.min(1, credit / plannedCount);
+}
+
+/** Returns the earliest date of any screening or session, or null for an empty history. */
+export function getFirstDate({ screenings, sessions }: PracticeHistory): LocalDate | null {
+  return [...screenings, ...sessions].reduce<LocalDate | null>(
+    (earliest, { localDate }) => (earliest === null || localDate < earliest ? localDate : earliest),
+    null,
+  );
+}
+
+function getPeriodIndex(firstDate: LocalDate, localDate: LocalDate): number {
+  return Math.max(0, Math.floor(countCalendarDays(firstDate, localDate) / DAYS_PER_WEEK));
+}
+
+function getPeriodDates(firstDate: LocalDate, periodIndex: number) {
+  const startDate = addCalendarDays(firstDate, periodIndex * DAYS_PER_WEEK);
+  return { startDate, endDate: addCalendarDays(startDate, DAYS_PER_WEEK - 1) };
+}
+
+function summarizeSessions(sessions: Session[]) {
+  const credit = sumSessionCredit(sessions);
+  const practisedDayCount = new Set(sessions.map((session) => session.localDate)).size;
+  return {
+    sessions,
+    credit,
+    practisedDayCount,
+    adherence: getAdherence(credit, PLANNED_SESSIONS_PER_WEEK),
+    regularity: practisedDayCount / DAYS_PER_WEEK,
+  };
+}
+
+/** Returns every period from the first date to today, oldest first, including empty ones. */
+export function getWeeklyStats(history: PracticeHistory, now: number): WeeklyStats[] {
+  const firstDate = getFirstDate(history);
+  if (firstDate === null) return [];
+
+  const periodCount = getPeriodIndex(firstDate, toLocalDate(now)) + 1;
+  const sessionsByPeriod = Array.from({ length: periodCount }, (): Session[] => []);
+  for (const session of history.sessions) {
+    sessionsByPeriod[getPeriodIndex(firstDate, session.localDate)]?.push(session);
+  }
+  return sessionsByPeriod.map((sessions, periodIndex) => ({
+    ...getPeriodDates(firstDate, periodIndex),
+    ...summarizeSessions(sessions),
+  }));
+}
+
+/** Returns the period that contains today, without computing the earlier ones. */
+export function getCurrentWeeklyStats(history: PracticeHistory, now: number): WeeklyStats {
+  const today = toLocalDate(now);
+  const firstDate = getFirstDate(history) ?? today;
+  const { startDate, endDate } = getPeriodDates(firstDate, getPeriodIndex(firstDate, today));
+  const sessions = history.sessions.filter(
+    ({ localDate }) => localDate >= startDate && localDate <= endDate,
+  );
+  return { startDate, endDate, ...summarizeSessions(sessions) };
+}

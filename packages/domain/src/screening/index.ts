@@ -1,0 +1,3 @@
+export * from './clearance';
+export * from './timeSinceSurgery';
+export * from './track';

@@ -1,0 +1,32 @@
+import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { LocalDate } from './records';
+
+export {
+  daysInWeek as DAYS_PER_WEEK,
+  millisecondsInDay as DAY_MS,
+  millisecondsInHour as HOUR_MS,
+  millisecondsInMinute as MINUTE_MS,
+  millisecondsInSecond as SECOND_MS,
+} from 'date-fns/constants';
+
+export function toLocalDate(timestamp: number): LocalDate {
+  return formatISO(timestamp, { representation: 'date' });
+}
+
+/** Returns the timestamp at which `localDate` starts in the device's time zone. */
+export function getStartOfDate(localDate: LocalDate): number {
+  return parseISO(localDate).getTime();
+}
+
+export function addCalendarDays(localDate: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseISO(localDate), dayCount).getTime());
+}
+
+/** Returns `to` minus `from`. `Date.parse` reads both as UTC, where every day has 24 hours. */
+export function countCalendarDays(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+}
