@@ -1,0 +1,11 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that starts each task once every earlier task has settled. */
+export function createTaskQueue(): EnqueueTask {
+  let queueTail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = queueTail.then(task);
+    queueTail = Promise.allSettled([result]);
+    return result;
+  };
+}
