@@ -1,0 +1,33 @@
+import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+
+import type { Reminders } from '../services/reminders';
+
+const CHANNEL_ID = 'reminders';
+
+export const reminders: Reminders = {
+  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  async requestPermission() {
+    // Android 13 shows its prompt only if a channel exists.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Reminders',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+    return (await Notifications.requestPermissionsAsync()).status;
+  },
+  async replaceSchedule(times, message) {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const time of times) {
+      await Notifications.scheduleNotificationAsync({
+        content: { body: message },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DAILY,
+          channelId: CHANNEL_ID,
+          hour: Number(time.slice(0, 2)),
+          minute: Number(time.slice(3)),
+        },
+      });
+    }
+  },
+  openSystemSettings: () => Linking.openSettings(),
+};

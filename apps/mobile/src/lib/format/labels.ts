@@ -1,0 +1,27 @@
+import type { Goal, PainFlag, Position, Track } from '@plinth/domain';
+
+export const TRACK_LABELS: Record<Track, string> = {
+  strengthen: 'Strengthen',
+  balanced: 'Balanced',
+  releaseFirst: 'Release first',
+};
+
+export const GOAL_LABELS: Record<Goal, string> = {
+  postSurgery: 'Recovery after prostate surgery',
+  exertionLeak: 'Leaks on effort',
+  urgency: 'Sudden urges',
+  painTension: 'Pelvic pain or tension',
+};
+
+export const PAIN_FLAG_LABELS: Record<PainFlag, string> = {
+  pain: 'Pain',
+  burning: 'Burning',
+  bleeding: 'Bleeding',
+};
+
+export const POSITION_LABELS: Record<Position, string> = {
+  lying: 'lying down',
+  sitting: 'sitting',
+  standing: 'standing',
+  moving: 'moving',
+};
