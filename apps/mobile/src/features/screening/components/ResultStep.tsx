@@ -1,0 +1,113 @@
+import {
+  createScreening,
+  getTemplateSeconds,
+  getWeekTemplates,
+  INITIAL_HOLD_SECONDS,
+  isSeverePain,
+  needsClearanceNote,
+  type ScreeningAnswers,
+  type Track,
+} from '@plinth/domain';
+
+import { CareCard } from '../../../components/CareCard';
+import { ClearanceNote } from '../../../components/ClearanceNote';
+import {
+  BulletList,
+  Button,
+  Card,
+  ErrorMessage,
+  Header,
+  Heading,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+  TopBar,
+} from '../../../components/ui';
+import { TRACK_LABELS } from '../../../lib/format/labels';
+import { formatMinutes } from '../../../lib/format/numbers';
+import { useAsyncAction } from '../../../lib/hooks/useAsyncAction';
+import { useNow } from '../../../lib/hooks/useNow';
+import { useHistoryStore } from '../../../state';
+import { ANSWER_LABELS, QUESTION_PAGES } from '../questions';
+import { describeReasons, FIRST_WEEKS_TEXT, formatAnswer } from '../resultText';
+import { RetakeChanges } from './RetakeChanges';
+
+interface ResultStepProps {
+  answers: ScreeningAnswers;
+  onEditPage: (pageIndex: number) => void;
+  onSaved: () => void;
+  onBack: () => void;
+  onCancel?: () => void;
+}
+
+function getFirstWeekMeanSeconds(track: Track): number {
+  const durations = getWeekTemplates(track, 1).map((template) =>
+    getTemplateSeconds(template, INITIAL_HOLD_SECONDS),
+  );
+  return durations.reduce((sum, seconds) => sum + seconds) / durations.length;
+}
+
+export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: ResultStepProps) {
+  const now = useNow();
+  const { history, saveScreening } = useHistoryStore();
+  const previousScreening = history.screenings.at(-1);
+  const screening = createScreening(answers, now);
+  const { track } = screening;
+  const save = useAsyncAction('storage_failed', async () => {
+    await saveScreening(createScreening(answers, Date.now()));
+    onSaved();
+  });
+
+  return (
+    <Screen
+      topBar={<TopBar onBack={onBack} onCancel={onCancel} eyebrow="From your answers" />}
+      footer={
+        <>
+          {save.hasFailed && <ErrorMessage />}
+          <Button label="Save and continue" isLoading={save.isPending} onPress={save.run} />
+        </>
+      }
+    >
+      <Header title="Your track" />
+      {isSeverePain(answers.painScore) && <CareCard reason="severePain" />}
+      <Card surface={track === 'releaseFirst' ? 'release' : 'accent'}>
+        <Heading variant="displaySmall">{TRACK_LABELS[track]}</Heading>
+        {answers.hasBleedingOrFever && (
+          <Text variant="bodyStrong">
+            Get checked first. We suggest no session today, and only release work for 7 days.
+          </Text>
+        )}
+        <Text>{FIRST_WEEKS_TEXT[track]}</Text>
+      </Card>
+      {needsClearanceNote(screening, now) && <ClearanceNote />}
+      <Card>
+        <Heading variant="eyebrow" color="secondary">
+          Why
+        </Heading>
+        <BulletList items={describeReasons(answers)} />
+      </Card>
+      {previousScreening ? (
+        <RetakeChanges previous={previousScreening} screening={screening} />
+      ) : (
+        <ListRow
+          icon="time-outline"
+          title={`Twice a day, about ${formatMinutes(getFirstWeekMeanSeconds(track))}`}
+          subtitle="8 weeks. The first is free."
+        />
+      )}
+      <Section title="Your answers · tap to change">
+        {QUESTION_PAGES.flatMap((page, pageIndex) =>
+          page.answerKeys.map((key) => (
+            <ListRow
+              key={key}
+              title={ANSWER_LABELS[key]}
+              subtitle={formatAnswer(answers, key)}
+              onPress={() => onEditPage(pageIndex)}
+            />
+          )),
+        )}
+      </Section>
+    </Screen>
+  );
+}
