@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components/ui';
+
+export function ReportScreen() {
+  return (
+    <Screen>
+      <Header title="Report" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components/ui';
+
+export function DeleteDataScreen() {
+  return (
+    <Screen>
+      <Header title="DeleteData" />
+    </Screen>
+  );
+}
