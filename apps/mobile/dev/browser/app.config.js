@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../app.config'),
+  platforms: ['web'],
+  web: { favicon: '../../assets/icon.png' },
+};

@@ -1,0 +1,13 @@
+// `expo` must load first: it installs the runtime that the dynamic import below needs.
+import { registerRootComponent } from 'expo';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+
+async function startPreview() {
+  // Skia reads the global CanvasKit when it is first imported, so the app is imported afterwards.
+  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  const { PreviewApp } = await import('./PreviewApp');
+  registerRootComponent(PreviewApp);
+}
+
+void startPreview();
