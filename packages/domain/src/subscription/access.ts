@@ -20,9 +20,28 @@ export type GatedFeature =
   | { kind: 'report' }
   | { kind: 'csvExport' };
 
+export type PremiumStatus =
+  | 'free'
+  | 'active'
+  /** `expiresAt` has passed with no answer from the store; premium is still honoured. */
+  | 'gracePeriod'
+  /** The grace period has also passed with no answer from the store. */
+  | 'unconfirmed'
+  /** The store has confirmed that the subscription ended. */
+  | 'lapsed';
+
+export function getGracePeriodEnd(entitlement: Entitlement): number {
+  return (entitlement.expiresAt ?? entitlement.checkedAt) + GRACE_PERIOD_MS;
+}
+
 export function isPremiumActive(entitlement: Entitlement, now: number): boolean {
-  const validUntil = (entitlement.expiresAt ?? entitlement.checkedAt) + GRACE_PERIOD_MS;
-  return entitlement.premium && now <= validUntil;
+  return entitlement.premium && now <= getGracePeriodEnd(entitlement);
+}
+
+export function getPremiumStatus(entitlement: Entitlement, now: number): PremiumStatus {
+  if (!entitlement.premium) return entitlement.plan === 'none' ? 'free' : 'lapsed';
+  if (!isPremiumActive(entitlement, now)) return 'unconfirmed';
+  return entitlement.expiresAt !== null && now > entitlement.expiresAt ? 'gracePeriod' : 'active';
 }
 
 /** The single gate for every paid feature. */

@@ -1,1 +1,3 @@
 export * from './access';
+export * from './notice';
+export * from './storeEntitlement';
