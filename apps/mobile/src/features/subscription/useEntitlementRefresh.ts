@@ -1,1 +1,18 @@
-export function useEntitlementRefresh(): void {}
+import { useEffect } from 'react';
+
+import { useForegroundListener } from '../../lib/hooks/useForegroundListener';
+import { useServices } from '../../lib/services';
+import { useEntitlementStore } from '../../state';
+
+/** Refreshes the entitlement at launch, on foreground and when the store reports a change. */
+export function useEntitlementRefresh(): void {
+  const { billing } = useServices();
+  const { refreshEntitlement } = useEntitlementStore();
+
+  useForegroundListener(refreshEntitlement);
+  useEffect(() => {
+    const subscription = billing.addPurchaseListener(refreshEntitlement);
+    refreshEntitlement();
+    return () => subscription.remove();
+  }, [billing, refreshEntitlement]);
+}
