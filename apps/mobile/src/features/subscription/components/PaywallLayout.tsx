@@ -1,0 +1,39 @@
+import { spacing } from '@plinth/tokens';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Header, IconButton, Screen } from '../../../components/ui';
+
+interface PaywallLayoutProps {
+  title: string;
+  /** Sits at the bottom, but scrolls with the content so that large text cannot cover the plans. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** The header does not scroll, so Close is always in view. */
+export function PaywallLayout({ title, actions, children }: PaywallLayoutProps) {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      topBar={
+        <View style={styles.header}>
+          <Header
+            eyebrow="Plinth Premium"
+            title={title}
+            action={<IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />}
+          />
+        </View>
+      }
+    >
+      {children}
+      <View style={styles.actions}>{actions}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  actions: { gap: spacing.sm, marginTop: 'auto' },
+});
