@@ -30,3 +30,32 @@ export function addCalendarDays(localDate: LocalDate, dayCount: number): LocalDa
 export function countCalendarDays(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
+
+/** Both ends are included. */
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+/** Returns the `dayCount` calendar days that end today. */
+export function getRecentDateRange(dayCount: number, now: number): DateRange {
+  const today = toLocalDate(now);
+  return { startDate: addCalendarDays(today, 1 - dayCount), endDate: today };
+}
+
+export function countRangeDays({ startDate, endDate }: DateRange): number {
+  return countCalendarDays(startDate, endDate) + 1;
+}
+
+export function filterByDateRange<T extends { localDate: LocalDate }>(
+  records: T[],
+  { startDate, endDate }: DateRange,
+): T[] {
+  return records.filter(({ localDate }) => localDate >= startDate && localDate <= endDate);
+}
+
+/** Sets one end of `range`. If that would reverse the range, the other end moves with it. */
+export function setRangeDate(range: DateRange, key: keyof DateRange, date: LocalDate): DateRange {
+  const nextRange = { ...range, [key]: date };
+  return nextRange.startDate <= nextRange.endDate ? nextRange : { startDate: date, endDate: date };
+}

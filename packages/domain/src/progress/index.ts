@@ -1,1 +1,3 @@
+export * from './dailyHolds';
+export * from './historyEntries';
 export * from './weeklyStats';

@@ -1,11 +1,16 @@
 import { PLANNED_SESSIONS_PER_WEEK, sumSessionCredit } from '../program';
 import type { LocalDate, PracticeHistory, Session } from '../records';
-import { addCalendarDays, countCalendarDays, DAYS_PER_WEEK, toLocalDate } from '../time';
+import {
+  addCalendarDays,
+  countCalendarDays,
+  type DateRange,
+  DAYS_PER_WEEK,
+  filterByDateRange,
+  toLocalDate,
+} from '../time';
 
 /** One 7-day period. Periods are independent of program weeks, which can end after 4 days. */
-export interface WeeklyStats {
-  startDate: LocalDate;
-  endDate: LocalDate;
+export interface WeeklyStats extends DateRange {
   sessions: Session[];
   credit: number;
   practisedDayCount: number;
@@ -19,19 +24,24 @@ export function getAdherence(credit: number, plannedCount: number): number {
   return Math.min(1, credit / plannedCount);
 }
 
-/** Returns the earliest date of any screening or session, or null for an empty history. */
-export function getFirstDate({ screenings, sessions }: PracticeHistory): LocalDate | null {
-  return [...screenings, ...sessions].reduce<LocalDate | null>(
-    (earliest, { localDate }) => (earliest === null || localDate < earliest ? localDate : earliest),
-    null,
+/** Returns the days from the earliest screening or session up to today. */
+export function getRecordedRange(
+  { screenings, sessions }: PracticeHistory,
+  now: number,
+): DateRange {
+  const today = toLocalDate(now);
+  const startDate = [...screenings, ...sessions].reduce(
+    (earliest, { localDate }) => (localDate < earliest ? localDate : earliest),
+    screenings[0]?.localDate ?? today,
   );
+  return { startDate, endDate: today };
 }
 
 function getPeriodIndex(firstDate: LocalDate, localDate: LocalDate): number {
   return Math.max(0, Math.floor(countCalendarDays(firstDate, localDate) / DAYS_PER_WEEK));
 }
 
-function getPeriodDates(firstDate: LocalDate, periodIndex: number) {
+function getPeriodDates(firstDate: LocalDate, periodIndex: number): DateRange {
   const startDate = addCalendarDays(firstDate, periodIndex * DAYS_PER_WEEK);
   return { startDate, endDate: addCalendarDays(startDate, DAYS_PER_WEEK - 1) };
 }
@@ -50,10 +60,8 @@ function summarizeSessions(sessions: Session[]) {
 
 /** Returns every period from the first date to today, oldest first, including empty ones. */
 export function getWeeklyStats(history: PracticeHistory, now: number): WeeklyStats[] {
-  const firstDate = getFirstDate(history);
-  if (firstDate === null) return [];
-
-  const periodCount = getPeriodIndex(firstDate, toLocalDate(now)) + 1;
+  const { startDate: firstDate, endDate: today } = getRecordedRange(history, now);
+  const periodCount = getPeriodIndex(firstDate, today) + 1;
   const sessionsByPeriod = Array.from({ length: periodCount }, (): Session[] => []);
   for (const session of history.sessions) {
     sessionsByPeriod[getPeriodIndex(firstDate, session.localDate)]?.push(session);
@@ -66,11 +74,7 @@ export function getWeeklyStats(history: PracticeHistory, now: number): WeeklySta
 
 /** Returns the period that contains today, without computing the earlier ones. */
 export function getCurrentWeeklyStats(history: PracticeHistory, now: number): WeeklyStats {
-  const today = toLocalDate(now);
-  const firstDate = getFirstDate(history) ?? today;
-  const { startDate, endDate } = getPeriodDates(firstDate, getPeriodIndex(firstDate, today));
-  const sessions = history.sessions.filter(
-    ({ localDate }) => localDate >= startDate && localDate <= endDate,
-  );
-  return { startDate, endDate, ...summarizeSessions(sessions) };
+  const { startDate: firstDate, endDate: today } = getRecordedRange(history, now);
+  const period = getPeriodDates(firstDate, getPeriodIndex(firstDate, today));
+  return { ...period, ...summarizeSessions(filterByDateRange(history.sessions, period)) };
 }
