@@ -10,7 +10,7 @@ import type { Database } from '../src/lib/database/connection';
 import { Pager } from '../src/lib/device/Pager';
 import type { Services } from '../src/lib/services';
 import type { ErrorCode } from '../src/lib/services/crashLogger';
-import type { CsvExport, PdfExport } from '../src/lib/services/exports';
+import type { CsvExport, PdfExport } from '../src/lib/services/fileExports';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -65,7 +65,7 @@ export function createTestServices(options: TestServicesOptions) {
     callState: createFakeCallState(),
     screenPrivacy: { setProtection: createAsyncMock<[boolean]>() },
     reminders: createFakeReminders(),
-    exports: {
+    fileExports: {
       sharePdf: createAsyncMock<[PdfExport]>(),
       shareCsv: createAsyncMock<[CsvExport]>(),
       deleteFiles: createAsyncMock(),

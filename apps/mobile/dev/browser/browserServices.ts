@@ -18,7 +18,7 @@ export const browserServices: Omit<Services, 'openDatabase' | 'flagStorage' | 'b
   keepAwake: { acquireLock: doNothing, releaseLock: doNothing },
   screenPrivacy: { setProtection: doNothing },
   reminders: createFakeReminders(),
-  exports: browserExports,
+  fileExports: browserExports,
   Pager: BrowserPager,
   DateTimePicker: BrowserDateTimePicker,
 };

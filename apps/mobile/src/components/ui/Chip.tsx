@@ -15,18 +15,20 @@ interface ChipProps {
 }
 
 export function Chip({ label, role, isSelected, onPress }: ChipProps) {
-  const state = role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
+  const isTab = role === 'tab';
+  const state = isTab ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
+  const variant = isTab ? 'caption' : 'body';
   return (
     <Touchable
       role={role}
       aria-label={label}
       {...state}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isTab && styles.tab, isSelected && styles.selected]}
     >
       <SurfaceContext value={isSelected ? 'inverse' : 'card'}>
         {role === 'checkbox' && isSelected && <Icon name="checkmark" size={16} />}
-        <Text variant={isSelected ? 'bodyStrong' : 'body'}>{label}</Text>
+        <Text variant={isSelected ? `${variant}Strong` : variant}>{label}</Text>
       </SurfaceContext>
     </Touchable>
   );
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  tab: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.cardInverse, borderColor: colors.cardInverse },
 });

@@ -1,11 +1,9 @@
 import { spacing } from '@plinth/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Heading, Text } from './Text';
-
-/** Below this window width a two-word title no longer fits on one line at full size. */
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface HeaderProps {
   title: string;
@@ -17,7 +15,7 @@ interface HeaderProps {
 }
 
 export function Header({ title, eyebrow, isCompact = false, action }: HeaderProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>

@@ -22,7 +22,8 @@ export function ScalePicker({ label, minimum, maximum, value, onChange }: ScaleP
   const options = Array.from({ length: maximum - minimum + 1 }, (_, index) => minimum + index);
   const gridWidth = useWindowDimensions().width - 2 * spacing.xl + CELL_GAP;
   const fittingColumnCount = Math.floor(gridWidth / (sizes.touchTarget + CELL_GAP));
-  const columnCount = Math.min(options.length, fittingColumnCount, MAX_COLUMN_COUNT);
+  const rowCount = Math.ceil(options.length / Math.min(fittingColumnCount, MAX_COLUMN_COUNT));
+  const columnCount = Math.ceil(options.length / rowCount);
   // Rounded down, so that floating-point error cannot wrap the last cell of a row.
   const cellWidth = Math.floor(1000 / columnCount) / 10;
 

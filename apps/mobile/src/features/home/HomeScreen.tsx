@@ -62,7 +62,7 @@ export function HomeScreen() {
       <TodaySessions overview={overview} isDiscreet={isDiscreet} />
       {releaseAlternative && (
         <ListRow
-          icon="water-outline"
+          icon="leaf-outline"
           iconColor="release"
           title={isDiscreet ? 'Lighter session' : 'Release session instead'}
           subtitle={isDiscreet ? 'Start this one instead' : 'If you feel sore, tight or tired'}

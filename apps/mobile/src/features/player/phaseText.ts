@@ -1,7 +1,6 @@
 import { getPhaseCue, type Phase, type SessionTemplate } from '@plinth/domain';
 
 import { CUE_APPEARANCE } from '../../lib/cues/cueAppearance';
-import { POSITION_LABELS } from '../../lib/format/labels';
 
 /** A screen reader cannot finish an instruction within a shorter phase. */
 const MIN_SPOKEN_INSTRUCTION_SECONDS = 3;
@@ -19,7 +18,7 @@ function getPhaseLabel(phase: Phase, isDiscreet: boolean): string {
 
 export function getLeadInText(template: SessionTemplate, isDiscreet: boolean): PhaseText {
   const instruction = isDiscreet
-    ? `Position: ${POSITION_LABELS[template.position]}, or as you are.`
+    ? `Position: ${template.position}, or as you are.`
     : template.positionInstruction;
   return { label: 'Get ready', instruction, announcement: `Get ready. ${instruction}` };
 }

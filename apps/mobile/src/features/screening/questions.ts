@@ -14,7 +14,7 @@ export interface QuestionPage {
 export const QUESTION_PAGES: QuestionPage[] = [
   {
     question: 'What brings you here?',
-    scope: 'Pick the one that matters most.',
+    scope: 'Pick the closest of these four.',
     purpose: 'It sets your mix of squeezing and letting go.',
     answerKeys: ['goal'],
   },
@@ -43,7 +43,7 @@ export const QUESTION_PAGES: QuestionPage[] = [
     answerKeys: ['hasUrinationPain'],
   },
   {
-    question: 'Does it hurt at either of these times?',
+    question: 'Does it hurt to ejaculate, or after exercise?',
     scope: 'Pelvic pain then or in the hours after. Choose No if it doesn’t apply.',
     purpose: 'Both work these muscles hard.',
     answerKeys: ['hasEjaculationPain', 'hasExercisePain'],
@@ -64,10 +64,10 @@ export const QUESTION_PAGES: QuestionPage[] = [
 ];
 
 export const GOAL_DESCRIPTIONS: Record<Goal, string> = {
-  postSurgery: 'I want my bladder control back',
-  exertionLeak: 'I leak when I cough, lift or stand',
-  urgency: 'I have to rush, or go very often',
-  painTension: 'It aches or feels tight down there',
+  postSurgery: 'I want my control back',
+  exertionLeak: 'When I cough, lift or stand',
+  urgency: 'I have to rush, or go often',
+  painTension: 'I ache, or feel tight',
 };
 
 export const ANSWER_LABELS: Record<AnswerKey, string> = {

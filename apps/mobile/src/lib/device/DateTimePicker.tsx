@@ -14,7 +14,6 @@ function AndroidDialogPicker(props: DateTimePickerProps) {
     DateTimePickerAndroid.open({
       mode: props.mode,
       value: props.initialValue,
-      minimumDate: props.minimumDate,
       maximumDate: props.maximumDate,
       is24Hour: uses24HourClock,
       onValueChange: (_event, value) => props.onConfirm(value),
@@ -36,7 +35,6 @@ function IosSheetPicker(props: DateTimePickerProps) {
         display="spinner"
         themeVariant="dark"
         value={value}
-        minimumDate={props.minimumDate}
         maximumDate={props.maximumDate}
         onValueChange={(_event, nextValue) => setValue(nextValue)}
         style={styles.spinner}

@@ -8,7 +8,7 @@ import { DATABASE_NAME } from '../database/schema';
 import type { Services } from '../services';
 import { createAudio } from './audio';
 import { DateTimePicker } from './DateTimePicker';
-import { deviceExports } from './exports';
+import { fileExports } from './fileExports';
 import { Pager } from './Pager';
 import { reminders } from './reminders';
 import { screenPrivacy } from './screenPrivacy';
@@ -28,7 +28,7 @@ export const expoServices: Omit<Services, 'billing' | 'callState' | 'crashLogger
   },
   screenPrivacy,
   reminders,
-  exports: deviceExports,
+  fileExports,
   Pager,
   DateTimePicker,
 };

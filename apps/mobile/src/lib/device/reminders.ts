@@ -1,3 +1,4 @@
+import { parseReminderTime } from '@plinth/domain';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 
@@ -23,8 +24,7 @@ export const reminders: Reminders = {
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DAILY,
           channelId: CHANNEL_ID,
-          hour: Number(time.slice(0, 2)),
-          minute: Number(time.slice(3)),
+          ...parseReminderTime(time),
         },
       });
     }

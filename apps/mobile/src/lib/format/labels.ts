@@ -1,4 +1,4 @@
-import type { Goal, PainFlag, Position, Track } from '@plinth/domain';
+import type { Goal, PainFlag, Track } from '@plinth/domain';
 
 export const TRACK_LABELS: Record<Track, string> = {
   strengthen: 'Strengthen',
@@ -7,7 +7,7 @@ export const TRACK_LABELS: Record<Track, string> = {
 };
 
 export const GOAL_LABELS: Record<Goal, string> = {
-  postSurgery: 'Recovery after prostate surgery',
+  postSurgery: 'After prostate surgery',
   exertionLeak: 'Leaks on effort',
   urgency: 'Sudden urges',
   painTension: 'Pelvic pain or tension',
@@ -17,11 +17,4 @@ export const PAIN_FLAG_LABELS: Record<PainFlag, string> = {
   pain: 'Pain',
   burning: 'Burning',
   bleeding: 'Bleeding',
-};
-
-export const POSITION_LABELS: Record<Position, string> = {
-  lying: 'lying down',
-  sitting: 'sitting',
-  standing: 'standing',
-  moving: 'moving',
 };

@@ -1,6 +1,5 @@
 import { getTemplateSeconds, type SessionTemplate, usesHoldTarget } from '@plinth/domain';
 
-import { POSITION_LABELS } from './labels';
 import { formatMinutes } from './numbers';
 
 /** "3 min · 4 s holds · sitting" */
@@ -9,7 +8,7 @@ export function formatTemplateSummary(template: SessionTemplate, holdSeconds: nu
     formatMinutes(getTemplateSeconds(template, holdSeconds)),
     usesHoldTarget(template) && `${holdSeconds} s holds`,
     template.kind === 'release' && 'release only',
-    POSITION_LABELS[template.position],
+    template.position,
   ]
     .filter(Boolean)
     .join(' · ');

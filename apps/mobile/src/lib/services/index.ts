@@ -5,7 +5,7 @@ import type { Billing } from './billing';
 import type { CrashLogger } from './crashLogger';
 import type { Audio, Haptics } from './cues';
 import type { DateTimePickerComponent } from './dateTimePicker';
-import type { Exports } from './exports';
+import type { FileExports } from './fileExports';
 import type { PagerComponent } from './pager';
 import type { Reminders } from './reminders';
 
@@ -42,7 +42,7 @@ export interface Services {
   callState: CallState;
   screenPrivacy: ScreenPrivacy;
   reminders: Reminders;
-  exports: Exports;
+  fileExports: FileExports;
   billing: Billing;
   crashLogger: CrashLogger;
   Pager: PagerComponent;

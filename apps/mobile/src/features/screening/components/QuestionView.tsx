@@ -3,7 +3,7 @@ import { spacing } from '@plinth/tokens';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { PainScale } from '../../../components/PainScale';
-import { Card, ChoiceCard, Heading, Text } from '../../../components/ui';
+import { Card, ChoiceCard, Heading, Text, useIsNarrowWindow } from '../../../components/ui';
 import { GOAL_LABELS } from '../../../lib/format/labels';
 import type { AnswerDraft } from '../draft';
 import { ANSWER_LABELS, type AnswerKey, GOAL_DESCRIPTIONS, type QuestionPage } from '../questions';
@@ -63,11 +63,18 @@ function AnswerInput({
 
 export function QuestionView(props: QuestionViewProps) {
   const { question, scope, purpose, answerKeys } = props.page;
+  const isNarrow = useIsNarrowWindow();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <Card surface="inverse">
-        <Heading variant="titleLarge">{question}</Heading>
-        <Text color="secondary">{scope}</Text>
+        <Heading variant={isNarrow ? 'title' : 'titleLarge'}>{question}</Heading>
+        <Text variant={isNarrow ? 'caption' : 'body'} color="secondary">
+          {scope}
+        </Text>
       </Card>
       {answerKeys.map((answerKey) => (
         <AnswerInput key={answerKey} answerKey={answerKey} {...props} />

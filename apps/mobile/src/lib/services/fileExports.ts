@@ -1,5 +1,3 @@
-export const PAGE_MARGIN_PT = 42;
-
 export type PaperSize = 'A4' | 'Letter';
 
 export interface PdfExport {
@@ -14,7 +12,7 @@ export interface CsvExport {
 }
 
 /** The share methods resolve when the share sheet closes, whether or not anything was sent. */
-export interface Exports {
+export interface FileExports {
   sharePdf(pdf: PdfExport): Promise<void>;
   shareCsv(csv: CsvExport): Promise<void>;
   /** Deletes every file that an earlier export wrote. */
