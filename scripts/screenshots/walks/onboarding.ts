@@ -31,7 +31,7 @@ async function walkAfterSurgery(driver: PreviewDriver) {
   await driver.openScenario('newUser');
   await driver.captureFullScreen('welcome');
   await driver.pressButton('I understand');
-  await driver.selectOption(/^Recovery/);
+  await driver.selectOption(/^After prostate/);
   await driver.captureScreen('screening-1');
   await driver.pressButton('Continue');
   await driver.enterText('Weeks since surgery', '2.5');

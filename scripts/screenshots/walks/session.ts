@@ -1,26 +1,30 @@
 import type { PreviewDriver } from '../previewDriver';
 
+/** Moves the stopped clock by `seconds`, rendering the last 0.8 s frame by frame. */
+async function captureAfter(driver: PreviewDriver, seconds: number, name: string) {
+  await driver.advanceSeconds(seconds - 0.8);
+  await driver.page.clock.runFor(800);
+  await driver.captureScreen(name);
+}
+
+async function toggleDiscreetMode(driver: PreviewDriver, expectedHeading: string) {
+  await driver.pressControl('switch', 'Discreet mode');
+  await driver.page.getByRole('heading', { name: expectedHeading }).waitFor();
+}
+
 async function walkPlayer(driver: PreviewDriver) {
   await driver.openScenario('firstDay');
-  await driver.captureScreen('home');
+  await driver.captureScreen('home-first-day');
   // A stopped clock puts each screenshot at an exact point of the "First holds" template.
   await driver.page.clock.pauseAt(new Date('2027-02-15T10:00:00Z'));
   await driver.pressButton('Start');
-  await driver.captureScreen('player-lead-in');
-  await driver.advanceSeconds(10.5);
-  await driver.advanceSeconds(0.6);
-  await driver.captureScreen('player-breathe');
-  await driver.advanceSeconds(27.5);
-  await driver.advanceSeconds(0.6);
-  await driver.captureScreen('player-squeeze');
-  await driver.pressControl('switch', 'Discreet mode');
-  await driver.page.getByRole('heading', { name: 'Phase A' }).waitFor();
-  await driver.advanceSeconds(0.1);
-  await driver.captureScreen('player-discreet');
-  await driver.pressControl('switch', 'Discreet mode');
-  await driver.advanceSeconds(2.2);
-  await driver.advanceSeconds(0.6);
-  await driver.captureScreen('player-release');
+  await captureAfter(driver, 2, 'player-lead-in');
+  await captureAfter(driver, 9, 'player-breathe');
+  await captureAfter(driver, 27.9, 'player-squeeze');
+  await toggleDiscreetMode(driver, 'Phase A');
+  await captureAfter(driver, 1, 'player-discreet');
+  await toggleDiscreetMode(driver, 'Squeeze');
+  await captureAfter(driver, 2.3, 'player-release');
   await driver.page.clock.resume();
   await driver.pressButton('Pause');
   await driver.captureScreen('player-paused');

@@ -1,9 +1,14 @@
-import { Header, Screen } from '../../components/ui';
+import { CUES } from '@plinth/domain';
 
-export function CuesScreen() {
+import { CuePreview } from '../../components/CuePreview';
+import { Header, Screen, TopBar } from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function CuesScreen({ navigation }: RootScreenProps<'Cues'>) {
   return (
-    <Screen>
-      <Header title="Cues" />
+    <Screen topBar={<TopBar onBack={() => navigation.goBack()} />}>
+      <Header title="Your cues" />
+      <CuePreview cues={CUES} />
     </Screen>
   );
 }
