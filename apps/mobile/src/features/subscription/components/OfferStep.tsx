@@ -1,7 +1,7 @@
 import { FREE_WEEK_COUNT, type PlanId } from '@plinth/domain';
 import { sizes, spacing } from '@plinth/tokens';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Spinner, Text } from '../../../components/ui';
 import { STORE_NAME } from '../../../lib/billing/labels';
@@ -70,28 +70,26 @@ export function OfferStep({ title, message, benefits, checkout }: OfferStepProps
   }
 
   return (
-    <PaywallLayout
-      title={title}
-      actions={
-        <>
-          {selectedPlan && !isAwaitingApproval && (
-            <PurchaseAction plan={selectedPlan} checkout={checkout} />
-          )}
-          <CheckoutFeedback outcome={checkout.outcome} />
-          <PaywallLinks checkout={checkout} />
-        </>
-      }
-    >
+    <PaywallLayout title={title}>
       <Text>{message}</Text>
       <BenefitsCard benefits={benefits} />
       {renderPlans()}
       <Text variant="caption" color="secondary">
         Week {FREE_WEEK_COUNT}, every lesson and your history stay free.
       </Text>
+      {/* Not a fixed footer, which would cover the plans on a small phone or with large text. */}
+      <View style={styles.actions}>
+        {selectedPlan && !isAwaitingApproval && (
+          <PurchaseAction plan={selectedPlan} checkout={checkout} />
+        )}
+        <CheckoutFeedback outcome={checkout.outcome} />
+        <PaywallLinks checkout={checkout} />
+      </View>
     </PaywallLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.sm, marginTop: 'auto' },
   loading: { minHeight: 2 * sizes.answer + spacing.xxxl, justifyContent: 'center' },
 });

@@ -7,16 +7,16 @@ import { Header, IconButton, Screen } from '../../../components/ui';
 
 interface PaywallLayoutProps {
   title: string;
-  /** Sits at the bottom, but scrolls with the content so that large text cannot cover the plans. */
-  actions: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The header does not scroll, so Close is always in view. */
-export function PaywallLayout({ title, actions, children }: PaywallLayoutProps) {
+export function PaywallLayout({ title, footer, children }: PaywallLayoutProps) {
   const navigation = useNavigation();
   return (
     <Screen
+      footer={footer}
       topBar={
         <View style={styles.header}>
           <Header
@@ -28,12 +28,10 @@ export function PaywallLayout({ title, actions, children }: PaywallLayoutProps) 
       }
     >
       {children}
-      <View style={styles.actions}>{actions}</View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  actions: { gap: spacing.sm, marginTop: 'auto' },
 });

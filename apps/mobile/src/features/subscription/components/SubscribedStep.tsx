@@ -19,7 +19,7 @@ export function SubscribedStep({ message, benefits, requestKind }: SubscribedSte
   return (
     <PaywallLayout
       title="All set"
-      actions={<Button label="Continue" onPress={() => navigation.goBack()} />}
+      footer={<Button label="Continue" onPress={() => navigation.goBack()} />}
     >
       <OutcomeCard
         icon="checkmark-circle"
