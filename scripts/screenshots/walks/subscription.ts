@@ -61,10 +61,35 @@ async function walkLapse(driver: PreviewDriver) {
   await driver.captureFullScreen('paywall-no-trial');
 }
 
+async function walkEntryPoints(driver: PreviewDriver) {
+  async function capturePaywall(buttonName: string | RegExp, name: string) {
+    await driver.pressButton(buttonName);
+    await driver.captureScreen(name);
+    await driver.pressButton('Close');
+  }
+
+  await driver.openScenario('week2Earned');
+  await driver.openTab('Program');
+  await capturePaywall(/^Week 5/, 'paywall-unearned-week');
+  await driver.openTab('Progress');
+  await driver.openTab('Holds');
+  await capturePaywall(/^See beyond 7 days/, 'paywall-charts');
+  await driver.pressButton('Report');
+  await capturePaywall('Generate PDF', 'paywall-report');
+  await capturePaywall('Export CSV', 'paywall-csv');
+  await driver.pressButton('Back');
+  await driver.openTab('Home');
+  await driver.pressButton('Settings');
+  await capturePaywall(/^Free plan/, 'paywall-settings');
+  await driver.pressButton(/^Manage subscription/);
+  await driver.captureScreen('settings-free-plan');
+}
+
 export async function walkScreens(driver: PreviewDriver) {
   await walkPurchase(driver);
   await walkSlowStore(driver);
   await walkBlockedPurchases(driver);
   await walkExistingSubscription(driver);
   await walkLapse(driver);
+  await walkEntryPoints(driver);
 }
