@@ -33,7 +33,7 @@ const HAPTICS_ADVICE = Platform.select({
 function getSoundAdvice(settings: Settings): string {
   if (settings.discreet) return 'Discreet mode is on, so there is no sound.';
   if (!isAudioEnabled(settings)) return 'Sound is turned off in Plinth’s settings.';
-  return 'Hear nothing? A phone on silent or vibrate plays no cues, even in headphones.';
+  return 'Hear nothing? A phone on silent or vibrate plays no sound, even in headphones.';
 }
 
 function CueRow({ cue, onPlay }: { cue: Cue; onPlay: (cue: Cue) => void }) {

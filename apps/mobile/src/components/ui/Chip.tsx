@@ -1,5 +1,5 @@
 import { colors, radii, sizes, spacing } from '@plinth/tokens';
-import type { ReactNode } from 'react';
+
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from './Icon';
@@ -15,27 +15,25 @@ interface ChipProps {
 }
 
 export function Chip({ label, role, isSelected, onPress }: ChipProps) {
-  const isTab = role === 'tab';
-  const state = isTab ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
-  const variant = isTab ? 'caption' : 'body';
+  const state = role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   return (
     <Touchable
       role={role}
       aria-label={label}
       {...state}
       onPress={onPress}
-      style={[styles.chip, isTab && styles.tab, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected]}
     >
       <SurfaceContext value={isSelected ? 'inverse' : 'card'}>
         {role === 'checkbox' && isSelected && <Icon name="checkmark" size={16} />}
-        <Text variant={isSelected ? `${variant}Strong` : variant}>{label}</Text>
+        <Text variant={isSelected ? 'bodyStrong' : 'body'}>{label}</Text>
       </SurfaceContext>
     </Touchable>
   );
 }
 
 /** Lays chips out in a row that wraps. */
-export function ChipGroup(props: Omit<ViewProps, 'style'> & { children: ReactNode }) {
+export function ChipGroup(props: Omit<ViewProps, 'style'>) {
   return <View style={styles.group} {...props} />;
 }
 
@@ -53,6 +51,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  tab: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.cardInverse, borderColor: colors.cardInverse },
 });

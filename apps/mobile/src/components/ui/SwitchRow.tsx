@@ -1,5 +1,5 @@
-import { colors } from '@plinth/tokens';
-import { StyleSheet, Switch, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '@plinth/tokens';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -12,7 +12,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control; the native switch only displays its state. */
+/** The whole row is the control, which gives the switch a large touch target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
@@ -23,17 +23,27 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={{ false: colors.outline, true: colors.accent }}
-            thumbColor={colors.textPrimary}
-            ios_backgroundColor={colors.outline}
-          />
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <View style={[styles.thumb, isOn && styles.thumbOn]} />
         </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  track: {
+    width: 52,
+    padding: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.outline,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: {
+    width: sizes.icon,
+    height: sizes.icon,
+    borderRadius: radii.round,
+    backgroundColor: colors.textSecondary,
+  },
+  thumbOn: { backgroundColor: colors.textPrimaryInverse },
+});

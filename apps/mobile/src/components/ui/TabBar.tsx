@@ -10,6 +10,8 @@ import { SurfaceContext } from './surface';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const CONTAINER_RADIUS = sizes.button / 2 + 2 * spacing.xs;
+
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
@@ -54,14 +56,16 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 }
 
 const styles = StyleSheet.create({
+  // Opaque, so that cards scrolling underneath do not merge with the bar.
   container: {
     position: 'absolute',
     bottom: 0,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.xl,
-    pointerEvents: 'box-none',
+    left: spacing.lg,
+    right: spacing.lg,
+    padding: spacing.xs,
+    borderTopLeftRadius: CONTAINER_RADIUS,
+    borderTopRightRadius: CONTAINER_RADIUS,
+    backgroundColor: colors.background,
   },
   bar: {
     flexDirection: 'row',

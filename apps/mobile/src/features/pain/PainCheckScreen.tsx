@@ -87,7 +87,12 @@ export function PainCheckScreen({ navigation, route }: RootScreenProps<'PainChec
             <ErrorMessage message="Choose a number from 0 to 10 first." />
           )}
           {save.hasFailed && <ErrorMessage />}
-          <Button label="Save" isLoading={save.isPending} onPress={submitCheck} />
+          <Button
+            label="Save"
+            variant={isDiscreet ? 'secondary' : 'primary'}
+            isLoading={save.isPending}
+            onPress={submitCheck}
+          />
         </>
       }
     >

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, ChipGroup, Header, Screen } from '../../components/ui';
+import { Header, IconButton, Screen, SegmentedControl } from '../../components/ui';
 import { HistoryView } from './components/HistoryView';
 import { HoldsView } from './components/HoldsView';
 import { WeeklyView } from './components/WeeklyView';
@@ -21,25 +21,15 @@ export function ProgressScreen() {
           eyebrow="From your sessions"
           title="Progress"
           action={
-            <Button
-              label="Report"
+            <IconButton
               icon="document-text-outline"
-              variant="secondary"
+              label="Report"
+              isLabelVisible
               onPress={() => navigation.navigate('Report')}
             />
           }
         />
-        <ChipGroup role="tablist">
-          {VIEW_NAMES.map((name) => (
-            <Chip
-              key={name}
-              role="tab"
-              label={name}
-              isSelected={name === viewName}
-              onPress={() => setViewName(name)}
-            />
-          ))}
-        </ChipGroup>
+        <SegmentedControl options={VIEW_NAMES} selectedOption={viewName} onSelect={setViewName} />
       </View>
       {viewName === 'History' && <HistoryView />}
       {viewName === 'Holds' && <HoldsView />}

@@ -1,4 +1,5 @@
 import {
+  canSuggestSqueezes,
   type ProgramProgress,
   type ProgramWeek,
   toLocalDate,
@@ -8,6 +9,7 @@ import {
 import { Card, Heading, ProgressBar, Text } from '../../../components/ui';
 import { formatCount } from '../../../lib/format/numbers';
 import { useDateFormatter } from '../../../lib/format/useDateFormatter';
+import { useHistoryStore } from '../../../state';
 import { describeRemainingWork, describeWeekState } from '../programText';
 import { WeekTemplates } from './WeekTemplates';
 
@@ -19,9 +21,10 @@ interface WeekCardProps {
 
 export function WeekCard({ week, progress, now }: WeekCardProps) {
   const dates = useDateFormatter();
+  const { history } = useHistoryStore();
   const { credit, isCompleted: isProgramCompleted } = progress.eligibleWeek;
   return (
-    <Card surface={week.track === 'releaseFirst' ? 'release' : 'accent'}>
+    <Card surface={canSuggestSqueezes(history, now) ? 'accent' : 'release'}>
       <Text variant="eyebrow">
         Week {week.index} · {describeWeekState(week, progress)}
       </Text>

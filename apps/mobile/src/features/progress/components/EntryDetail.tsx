@@ -21,7 +21,7 @@ interface EntryDetailProps {
 function SessionCard({ session }: { session: Session }) {
   return (
     <Card>
-      <DetailRow label="Practised" value={describeSession(session)} />
+      <DetailRow label="Session" value={describeSession(session)} />
       <DetailRow label="Planned" value={formatDuration(session.plannedSeconds)} />
       <DetailRow label="Program week" value={String(session.weekIndex)} />
       {session.longestHoldSec > 0 && (

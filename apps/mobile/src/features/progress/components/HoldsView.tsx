@@ -6,7 +6,7 @@ import {
 } from '@plinth/domain';
 import { useState } from 'react';
 
-import { Card, Chip, ChipGroup, Heading, ListRow, Text } from '../../../components/ui';
+import { Card, Heading, ListRow, SegmentedControl, Text } from '../../../components/ui';
 import { formatCount } from '../../../lib/format/numbers';
 import { useDateFormatter } from '../../../lib/format/useDateFormatter';
 import { useFeatureGate } from '../../../lib/hooks/useFeatureGate';
@@ -16,22 +16,21 @@ import { HoldsChart } from './HoldsChart';
 import { LockedChartsRow } from './LockedChartsRow';
 import { EmptyProgress, ProgressList } from './ProgressList';
 
-/** A null `dayCount` selects the whole history. */
-const RANGE_OPTIONS = [
-  { label: '7 days', dayCount: FREE_CHART_DAY_COUNT },
-  { label: '4 weeks', dayCount: 28 },
-  { label: 'All', dayCount: null },
-];
+const RANGE_NAMES = ['7 days', '4 weeks', 'All'] as const;
+const RANGE_DAY_COUNTS = { '7 days': FREE_CHART_DAY_COUNT, '4 weeks': 28 };
 
 export function HoldsView() {
   const now = useNow();
   const { history } = useHistoryStore();
   const { formatFullDate } = useDateFormatter();
   const { canAccess, openPaywall } = useFeatureGate({ kind: 'fullCharts' }, now);
-  const [selectedDayCount, setSelectedDayCount] = useState<number | null>(28);
-  const dayCount = canAccess ? selectedDayCount : FREE_CHART_DAY_COUNT;
+  const [selectedRangeName, setSelectedRangeName] =
+    useState<(typeof RANGE_NAMES)[number]>('4 weeks');
+  const rangeName = canAccess ? selectedRangeName : '7 days';
   const range =
-    dayCount === null ? getRecordedRange(history, now) : getRecentDateRange(dayCount, now);
+    rangeName === 'All'
+      ? getRecordedRange(history, now)
+      : getRecentDateRange(RANGE_DAY_COUNTS[rangeName], now);
   const holds = getDailyHolds(history.sessions, range);
 
   if (history.sessions.length === 0) return <EmptyProgress />;
@@ -48,6 +47,13 @@ export function HoldsView() {
       )}
       header={
         <>
+          {canAccess && (
+            <SegmentedControl
+              options={RANGE_NAMES}
+              selectedOption={rangeName}
+              onSelect={setSelectedRangeName}
+            />
+          )}
           <Card>
             <Heading variant="eyebrow" color="secondary">
               Longest completed hold each day
@@ -56,19 +62,6 @@ export function HoldsView() {
               <HoldsChart holds={holds} range={range} />
             ) : (
               <Text>No holds on these days. Release sessions have none, and that is fine.</Text>
-            )}
-            {canAccess && (
-              <ChipGroup role="tablist">
-                {RANGE_OPTIONS.map((option) => (
-                  <Chip
-                    key={option.label}
-                    role="tab"
-                    label={option.label}
-                    isSelected={option.dayCount === dayCount}
-                    onPress={() => setSelectedDayCount(option.dayCount)}
-                  />
-                ))}
-              </ChipGroup>
             )}
           </Card>
           {!canAccess && <LockedChartsRow onPress={openPaywall} />}
