@@ -17,6 +17,7 @@ export { RingArc } from './RingArc';
 export { ScalePicker } from './ScalePicker';
 export { Screen, useBottomPadding } from './Screen';
 export { Section } from './Section';
+export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';
 export { type ContentColor, type Surface, SurfaceContext } from './surface';
