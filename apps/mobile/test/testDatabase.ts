@@ -6,6 +6,8 @@ export interface TestDatabase extends Database {
   selectRows<Row = Record<string, SqlValue>>(sql: string): Row[];
   /** While true, SQLite itself rejects every write. */
   setReadOnly(isReadOnly: boolean): void;
+  /** Rejects every write while `action` runs. */
+  runReadOnly(action: () => Promise<void>): Promise<void>;
   /** Returns the bytes of the database file. */
   getBytes(): Buffer;
 }
@@ -19,13 +21,14 @@ async function runQuery<Result>(query: () => Result): Promise<Result> {
   }
 }
 
-/** Opens real SQLite behind the interface of expo-sqlite. `source` is a path or a file's bytes. */
-export function openTestDatabase(source: string | Buffer = ':memory:'): TestDatabase {
-  const sqlite = new BetterSqlite(source);
+/** Opens real SQLite behind the interface of expo-sqlite.  */
+export function openTestDatabase(filePath = ':memory:'): TestDatabase {
+  const sqlite = new BetterSqlite(filePath);
   // expo-sqlite starts with both off, so the tests depend on the app's own pragmas.
   sqlite.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
 
   const execAsync = (sql: string) => runQuery(() => void sqlite.exec(sql));
+  const setReadOnly = (isReadOnly: boolean) => void sqlite.pragma(`query_only = ${isReadOnly}`);
 
   return {
     execAsync,
@@ -43,7 +46,12 @@ export function openTestDatabase(source: string | Buffer = ':memory:'): TestData
       }
     },
     selectRows: <Row>(sql: string) => sqlite.prepare(sql).all() as Row[],
-    setReadOnly: (isReadOnly) => void sqlite.pragma(`query_only = ${isReadOnly}`),
+    setReadOnly,
+    async runReadOnly(action) {
+      setReadOnly(true);
+      await action();
+      setReadOnly(false);
+    },
     getBytes: () => sqlite.serialize(),
   };
 }
