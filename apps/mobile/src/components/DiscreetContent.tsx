@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 
+import { useForegroundListener } from '../lib/hooks/useForegroundListener';
 import { useSettingsStore } from '../state';
 import { ListRow } from './ui';
 
@@ -9,6 +10,7 @@ export function DiscreetContent({ title, children }: { title: string; children: 
   const { settings } = useSettingsStore();
   const [isRevealed, setIsRevealed] = useState(false);
   useFocusEffect(useCallback(() => () => setIsRevealed(false), []));
+  useForegroundListener(() => setIsRevealed(false));
 
   if (!settings.discreet || isRevealed) return children;
   return (

@@ -1,0 +1,59 @@
+import { colors, radii, sizes, spacing } from '@plinth/tokens';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SurfaceContext } from './surface';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Option extends string> {
+  options: readonly Option[];
+  selectedOption: Option;
+  onSelect: (option: Option) => void;
+}
+
+/** Scrolls sideways when large text makes the options wider than the screen. */
+export function SegmentedControl<Option extends string>(props: SegmentedControlProps<Option>) {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.control}
+      contentContainerStyle={styles.content}
+    >
+      {props.options.map((option) => {
+        const isSelected = option === props.selectedOption;
+        return (
+          <Touchable
+            key={option}
+            role="tab"
+            aria-label={option}
+            aria-selected={isSelected}
+            onPress={() => props.onSelect(option)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <SurfaceContext value={isSelected ? 'inverse' : 'card'}>
+              <Text variant={isSelected ? 'captionStrong' : 'caption'}>{option}</Text>
+            </SurfaceContext>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexGrow: 0, borderRadius: radii.round, backgroundColor: colors.card },
+  content: { flexGrow: 1 },
+  segment: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.cardInverse },
+});
