@@ -4,7 +4,7 @@ import { buildAnswers } from '@plinth/domain/test';
 
 import { GOAL_LABELS } from '../src/lib/format/labels';
 import { advanceSeconds } from './system';
-import { enterText, pressButton, queryButton, selectOption } from './user';
+import { enterText, openTab, pressButton, queryButton, selectOption } from './user';
 
 const toYesNo = (answer: boolean) => (answer ? 'Yes' : 'No');
 
@@ -50,4 +50,23 @@ export async function endSessionEarly(): Promise<void> {
 export async function savePainScore(score: number): Promise<void> {
   await selectOption(`Pain ${score} of 10`);
   await pressButton('Save');
+}
+
+export async function openReport(): Promise<void> {
+  await openTab('Progress');
+  await pressButton('Report');
+}
+
+export async function addReminder(time: string): Promise<void> {
+  await pressButton(/^Add a reminder/);
+  await enterText('HH:mm', time);
+  await pressButton('Done');
+}
+
+/** Starts on Home. */
+export async function deleteAllData(): Promise<void> {
+  await pressButton('Settings');
+  await pressButton('Delete all data');
+  await enterText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete everything');
 }

@@ -1,5 +1,5 @@
 /** Drives and reads the app as a user does: by role and accessible name. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from './system';
 
@@ -15,6 +15,16 @@ export const pressButton = (name: Name) => pressControl('button', name);
 export const selectOption = (name: Name) => pressControl('radio', name);
 export const toggleSwitch = (name: Name) => pressControl('switch', name);
 export const openTab = (name: Name) => pressControl('tab', name);
+
+/** Presses twice before React can render the result of the first press. */
+export async function doubleTapButton(name: Name): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(0);
+}
 
 export async function enterText(label: Name, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -1,9 +1,10 @@
+import { getWeekTemplates } from '@plinth/domain';
 import { NOW } from '@plinth/domain/test';
 import { screen } from '@testing-library/react-native';
 
 import { answerScreening, playToEnd, savePainScore } from '../flows';
 import { renderApp } from '../renderApp';
-import { pressButton, queryButton, queryHeading } from '../user';
+import { openTab, pressButton, queryButton, queryHeading } from '../user';
 
 describe('AC1 a fresh install shows only the disclaimer until it is accepted', () => {
   it('shows the disclaimer', async () => {
@@ -45,6 +46,36 @@ describe('AC1 a fresh install shows only the disclaimer until it is accepted', (
       { disclaimer_accepted_at: NOW, track: null },
     ]);
   });
+});
+
+describe('AC2 goal painTension with pain 2 gives releaseFirst with no squeezes in week 1', () => {
+  async function renderAfterScreening() {
+    const app = await renderApp({ hasSeenCueIntroduction: true });
+    await pressButton('I understand');
+    await answerScreening({ goal: 'painTension', painScore: 2 });
+    await pressButton('Save and continue');
+    return app;
+  }
+
+  it('sets the track', async () => {
+    await renderAfterScreening();
+
+    expect(screen.getByText('Week 1 of 8 · Release first')).toBeVisible();
+  });
+
+  it.each(getWeekTemplates('releaseFirst', 1))(
+    'plays no squeeze cue in $name',
+    async ({ name }) => {
+      const { services } = await renderAfterScreening();
+      await openTab('Program');
+      await pressButton(new RegExp(`^${name}`));
+
+      while (queryButton('Skip phase')) await pressButton('Skip phase');
+
+      const cues = services.audio.playSound.mock.calls.map(([cue]) => cue);
+      expect(cues.join()).toMatch(/^((breatheIn|breatheOut|release|rest),)+end$/);
+    },
+  );
 });
 
 it('keeps the first session of a new user across a restart', async () => {

@@ -1,0 +1,60 @@
+import { buildEntitlement, buildHistory, buildSessions } from '@plinth/domain/test';
+import { screen } from '@testing-library/react-native';
+
+import { answerScreening } from '../../../test/flows';
+import { renderApp } from '../../../test/renderApp';
+import { getExposedText, pressButton, queryHeading } from '../../../test/user';
+
+async function renderRetakeResult() {
+  const history = buildHistory({ sessions: buildSessions(1, { weekIndex: 5 }) });
+  const app = await renderApp({ history, entitlement: buildEntitlement() });
+  await pressButton('Settings');
+  await pressButton(/^Retake screening/);
+  await answerScreening({ painScore: 5 });
+  return app;
+}
+
+describe('a retake in week 5', () => {
+  it('says what changed', async () => {
+    await renderRetakeResult();
+
+    expect(getExposedText()).toMatch(
+      /from Strengthen to Release first.*Pain right now: 5 out of 10 \(was 0 out of 10\)/s,
+    );
+  });
+
+  it('keeps the earned week', async () => {
+    await renderRetakeResult();
+
+    await pressButton('Save and continue');
+
+    expect(screen.getByText('Week 5 of 8 · Release first')).toBeVisible();
+  });
+
+  it('applies the new track to the next session', async () => {
+    await renderRetakeResult();
+
+    await pressButton('Save and continue');
+
+    expect(queryHeading('Seated release')).toBeVisible();
+  });
+
+  it('keeps the earlier screening', async () => {
+    const { database } = await renderRetakeResult();
+
+    await pressButton('Save and continue');
+
+    expect(database.selectRows('SELECT track FROM screening ORDER BY id')).toEqual([
+      { track: 'strengthen' },
+      { track: 'releaseFirst' },
+    ]);
+  });
+
+  it('changes nothing when it is cancelled', async () => {
+    await renderRetakeResult();
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('You are on Strengthen')).toBeVisible();
+  });
+});
