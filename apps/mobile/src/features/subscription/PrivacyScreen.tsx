@@ -32,7 +32,7 @@ const PRIVACY_POLICY: LegalDocument = {
     {
       title: 'Crash reports',
       paragraphs: [
-        'Plinth uses Firebase Crashlytics, a Google service, to find faults. It receives where in the app’s code a fault happened, a fixed error code, an anonymous install identifier, and details of your device and the app’s version. It can also record that the app was started.',
+        'Plinth uses Firebase Crashlytics, a Google service, to find faults. It receives where in the app’s code a fault happened, a fixed error code, an anonymous install identifier, and details of your device and the app’s version. Some crashes add a technical error message. It can also record that the app was started.',
         'It never receives your answers, sessions, pain logs or notes.',
       ],
     },
