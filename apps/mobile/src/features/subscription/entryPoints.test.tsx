@@ -1,6 +1,7 @@
 import { buildHistory, buildScreening, buildSessions, getTimeDaysAgo } from '@plinth/domain/test';
 import { screen } from '@testing-library/react-native';
 
+import { openReport } from '../../../test/flows';
 import { renderApp } from '../../../test/renderApp';
 import { openTab, pressButton, queryButton, queryHeading } from '../../../test/user';
 
@@ -21,8 +22,7 @@ async function requestFullCharts() {
 }
 
 async function requestExport(buttonName: string) {
-  await openTab('Progress');
-  await pressButton('Report');
+  await openReport();
   await pressButton(buttonName);
 }
 
