@@ -93,6 +93,18 @@ describe('cues', () => {
     ]);
   });
 
+  it('resume with the next phase after the sounds failed to load', async () => {
+    const error = new Error('Audio session unavailable');
+    const services = await renderRunningSession({
+      configureServices: ({ audio }) =>
+        audio.loadCueSounds.mockRejectedValueOnce(error).mockRejectedValueOnce(error),
+    });
+
+    await advanceSeconds(4);
+
+    expect(listPlayedCues(services)).toEqual(['breatheOut']);
+  });
+
   it.each<[string, (services: TestServices) => void]>([
     ['loading sounds', ({ audio }) => audio.loadCueSounds.mockRejectedValue(new Error('load'))],
     ['playing a sound', ({ audio }) => audio.playSound.mockRejectedValue(new Error('play'))],

@@ -22,7 +22,11 @@ export function createCuePlayer(
   const recordHapticsError = (error: unknown) => crashLogger.recordError('haptics_failed', error);
 
   function loadSounds(): Promise<CueSounds> {
-    sounds ??= audio.loadCueSounds();
+    sounds ??= audio.loadCueSounds().catch((error: unknown) => {
+      // The next cue tries to load them again.
+      sounds = null;
+      throw error;
+    });
     return sounds;
   }
 

@@ -11,6 +11,9 @@ import type { Audio, CueSounds } from '../services/cues';
 
 const SOUND_ASSETS: Record<Cue, number> = { squeeze, release, rest, breatheIn, breatheOut, end };
 
+/** Obeys silent mode and mixes with other apps' audio. */
+export const AUDIO_MODE = { playsInSilentMode: false, interruptionMode: 'mixWithOthers' } as const;
+
 function createCueSounds(): CueSounds {
   const players = new Map(
     CUES.map((cue) => [
@@ -29,7 +32,11 @@ function createCueSounds(): CueSounds {
       player.play();
     },
     releasePlayers() {
-      players.forEach((player) => player.release());
+      for (const player of players.values()) {
+        // On Android, `release` alone leaves the player in the module's registry.
+        player.remove();
+        player.release();
+      }
       players.clear();
     },
   };
@@ -41,7 +48,7 @@ export function createAudio(): Audio {
     async loadCueSounds() {
       // Set once: on Android each call also resets the system's audio mode and speakerphone flag.
       if (!isAudioModeSet) {
-        await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+        await setAudioModeAsync(AUDIO_MODE);
         isAudioModeSet = true;
       }
       return createCueSounds();

@@ -4,6 +4,7 @@ import { AppState, Platform } from 'react-native';
 import { callStateModule } from '../../../modules/call-state';
 import type { CallState } from '../services';
 import type { CrashLogger } from '../services/crashLogger';
+import { AUDIO_MODE } from './audio';
 
 /** `AVAudioSession.InterruptionType.began`. */
 const INTERRUPTION_BEGAN = 1;
@@ -13,7 +14,7 @@ const POLL_INTERVAL_MS = 500;
 
 async function activateAmbientSession(): Promise<void> {
   // The mode comes first: activating the default category would stop other apps' audio.
-  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  await setAudioModeAsync(AUDIO_MODE);
   await setIsAudioActiveAsync(true);
 }
 
