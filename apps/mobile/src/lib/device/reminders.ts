@@ -20,7 +20,7 @@ export const reminders: Reminders = {
     await Notifications.cancelAllScheduledNotificationsAsync();
     for (const time of times) {
       await Notifications.scheduleNotificationAsync({
-        content: { body: message },
+        content: { body: message, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DAILY,
           channelId: CHANNEL_ID,
