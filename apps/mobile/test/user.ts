@@ -1,6 +1,7 @@
 /** Drives and reads the app as a user does: by role and accessible name. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../src/components/ui/tabRole';
 import { advanceTime } from './system';
 
 type Name = string | RegExp;
@@ -14,7 +15,7 @@ export async function pressControl(role: ControlRole, name: Name): Promise<void>
 export const pressButton = (name: Name) => pressControl('button', name);
 export const selectOption = (name: Name) => pressControl('radio', name);
 export const toggleSwitch = (name: Name) => pressControl('switch', name);
-export const openTab = (name: Name) => pressControl('tab', name);
+export const openTab = (name: Name) => pressControl(TAB_ROLE, name);
 
 /** Presses twice before React can render the result of the first press. */
 export async function doubleTapButton(name: Name): Promise<void> {

@@ -51,12 +51,13 @@ describe('AC5 a premium user with 3 sessions in 4 days cannot open week 2', () =
     expect(queryHeading('Week 2 isn’t open yet')).toBeOnTheScreen();
   });
 
-  it('has no control other than week 1 templates and locked weeks', async () => {
+  it('has no control other than week 1 templates, locked weeks and tabs', async () => {
     await renderProgram();
 
-    expect(screen.getAllByRole(/button|checkbox|switch|adjustable/)).toEqual([
+    expect(screen.getAllByRole(/^(button|checkbox|switch|adjustable|tab)$/)).toEqual([
       ...screen.getAllByRole('button', { name: /^(First holds|Squeeze and soften|Slow breaths)/ }),
       ...screen.getAllByRole('button', { name: /Locked/ }),
+      ...screen.getAllByLabelText(/^(Home|Program|Progress|Lessons)$/),
     ]);
   });
 });

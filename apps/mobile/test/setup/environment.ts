@@ -24,6 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
 
+// The test renderer has no native view handles, which the bottom sheet would warn about.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 let consoleErrors: string[] = [];
 
 beforeEach(() => {

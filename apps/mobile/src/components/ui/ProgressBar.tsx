@@ -25,6 +25,9 @@ export function ProgressBar({ ratio, label, fillColor, style }: ProgressBarProps
       accessible
       role="progressbar"
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(Math.min(1, ratio) * 100)}
       style={[styles.track, { backgroundColor: track }, style]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: fillColor ?? fill }, offsetStyle]} />

@@ -2,6 +2,7 @@ import { colors, radii, sizes, spacing } from '@plinth/tokens';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SurfaceContext } from './surface';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +28,8 @@ export function SegmentedControl<Option extends string>(props: SegmentedControlP
         return (
           <Touchable
             key={option}
-            role="tab"
+            role={TAB_ROLE}
+
             aria-label={option}
             aria-selected={isSelected}
             onPress={() => props.onSelect(option)}

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { SurfaceContext } from './surface';
 import { Heading } from './Text';
+import { useIsAppActive } from './useIsAppActive';
 
 interface SheetProps {
   title: string;
@@ -21,11 +22,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** By default the sheet and its backdrop are each one element, which hides the sheet's content. */
+const NO_ACCESSIBILITY = { accessible: false, accessibilityLabel: null, accessibilityRole: null };
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
-      accessible={false}
+      {...NO_ACCESSIBILITY}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.75}
@@ -44,11 +48,13 @@ function Handle() {
  */
 export function Sheet({ title, onClose, isContentDraggable = true, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // The blur in the iOS app switcher does not cover a modal, so the content hides itself.
+  const opacity = useIsAppActive() ? 1 : 0;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <BottomSheet
-          accessible={false}
+          {...NO_ACCESSIBILITY}
           enablePanDownToClose
           enableContentPanningGesture={isContentDraggable}
           topInset={insets.top + spacing.lg}
@@ -59,7 +65,10 @@ export function Sheet({ title, onClose, isContentDraggable = true, children }: S
           onClose={onClose}
         >
           <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+            <View
+              testID="sheet-content"
+              style={[styles.content, { opacity, paddingBottom: insets.bottom + spacing.lg }]}
+            >
               <SurfaceContext value="card">
                 <View style={styles.header}>
                   <Heading style={styles.title}>{title}</Heading>

@@ -7,6 +7,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SurfaceContext } from './surface';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +30,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
+
               aria-label={route.name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorMessage, IconButton, ProgressBar, Text } from '../../../components/ui';
 import { CUE_APPEARANCE } from '../../../lib/cues/cueAppearance';
-import { formatDuration, formatPercent, formatTimer } from '../../../lib/format/numbers';
+import { formatDuration, formatTimer } from '../../../lib/format/numbers';
 import { useAsyncAction } from '../../../lib/hooks/useAsyncAction';
 import { useSettingsStore } from '../../../state';
 
@@ -49,7 +49,7 @@ export function PlayerHeader({ title, state }: { title: string; state: PlayerSta
       </View>
       <ProgressBar
         ratio={elapsedRatio}
-        label={`${formatPercent(elapsedRatio)} done`}
+        label="Session progress"
         fillColor={settings.discreet ? colors.outline : phaseColor}
       />
       {settingsUpdate.hasFailed && <ErrorMessage />}

@@ -44,7 +44,7 @@ export function WeeklyView({ metric }: { metric: keyof typeof METRICS }) {
             {formatShortDate(week.startDate)} – {formatFullDate(week.endDate)}
           </Text>
           <DetailRow label={formatDetail(week)} value={formatPercent(week[metric])} />
-          <ProgressBar ratio={week[metric]} label={formatPercent(week[metric])} />
+          <ProgressBar ratio={week[metric]} label={metric} />
         </Card>
       )}
       header={<Text color="secondary">{explanation}</Text>}
