@@ -35,6 +35,7 @@ type BlockContent =
   | { type: 'heading'; text: string }
   | { type: 'paragraph'; text: string }
   | { type: 'steps'; items: string[] }
+  | { type: 'list'; items: string[] }
   | { type: 'dosAndDonts'; dos: string[]; donts: string[] }
   | { type: 'caution'; title: string; text: string }
   | { type: 'urgentSigns' }

@@ -12,6 +12,7 @@ export function getBlockTexts(block: LessonBlock): readonly string[] {
     case 'practice':
       return [block.text];
     case 'steps':
+    case 'list':
     case 'recap':
       return block.items;
     case 'dosAndDonts':

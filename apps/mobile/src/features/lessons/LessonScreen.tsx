@@ -7,7 +7,6 @@ import {
   getReadingMinutes,
   type Lesson,
 } from '@plinth/domain';
-import { Fragment } from 'react';
 
 import { ClearanceNote } from '../../components/ClearanceNote';
 import { Header, Screen, TopBar } from '../../components/ui';
@@ -36,11 +35,9 @@ export function LessonScreen({ navigation, route }: RootScreenProps<'Lesson'>) {
     <Screen topBar={<TopBar eyebrow={eyebrow} onBack={() => navigation.goBack()} />}>
       <Header title={lesson.title} isCompact />
       {cautionReason && <SqueezeCaution reason={cautionReason} onOpenLesson={openLesson} />}
+      {hasClearanceNote && <ClearanceNote />}
       {blocks.map((block) => (
-        <Fragment key={lesson.blocks.indexOf(block)}>
-          {block.type === 'practice' && hasClearanceNote && <ClearanceNote />}
-          <BlockView block={block} />
-        </Fragment>
+        <BlockView key={lesson.blocks.indexOf(block)} block={block} />
       ))}
       <ReadControls
         lessonId={lesson.id}

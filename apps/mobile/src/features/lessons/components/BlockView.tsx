@@ -3,12 +3,20 @@ import { spacing } from '@plinth/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BulletList, Card, CardHeading, Heading, Section, Text } from '../../../components/ui';
+import { BulletList, Card, CardHeading, Heading, Text } from '../../../components/ui';
 import { UrgentSigns } from '../../../components/UrgentSigns';
 import { DiagramCard } from './DiagramCard';
 import { PracticeCard } from './PracticeCard';
 import { SelfCheck } from './SelfCheck';
 import { StepList } from './StepList';
+
+function ListCard({ items }: { items: string[] }) {
+  return (
+    <Card>
+      <BulletList items={items} icon="remove" iconColor="secondary" />
+    </Card>
+  );
+}
 
 export function BlockView({ block }: { block: LessonBlock }): ReactElement {
   switch (block.type) {
@@ -18,16 +26,13 @@ export function BlockView({ block }: { block: LessonBlock }): ReactElement {
       return <Text variant="bodyLarge">{block.text}</Text>;
     case 'steps':
       return <StepList steps={block.items} />;
+    case 'list':
+      return <ListCard items={block.items} />;
     case 'dosAndDonts':
       return (
         <Card>
-          <Heading variant="eyebrow" color="secondary">
-            Do
-          </Heading>
           <BulletList items={block.dos} />
-          <Section title="Don’t">
-            <BulletList items={block.donts} icon="close-circle-outline" iconColor="secondary" />
-          </Section>
+          <BulletList items={block.donts} icon="close-circle-outline" iconColor="secondary" />
         </Card>
       );
     case 'caution':
@@ -58,9 +63,7 @@ export function BlockView({ block }: { block: LessonBlock }): ReactElement {
       return (
         <>
           <Heading style={styles.heading}>Remember</Heading>
-          <Card>
-            <BulletList items={block.items} icon="arrow-forward" iconColor="secondary" />
-          </Card>
+          <ListCard items={block.items} />
         </>
       );
   }

@@ -20,13 +20,16 @@ export function PracticeCard({ description, template }: PracticeCardProps) {
     <Card surface={isSqueezeKind(template.kind) ? 'accent' : 'release'}>
       <Text variant="eyebrow">Guided · {seconds} seconds</Text>
       <Heading variant="titleLarge">{template.name}</Heading>
-      <Text>{description} It isn’t saved as a session.</Text>
+      <Text>{description}</Text>
       <Button
         label="Try it"
         icon="play"
         variant="dark"
         onPress={() => navigation.navigate('Practice', { template })}
       />
+      <Text variant="caption" align="center">
+        Not saved as a session
+      </Text>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { Lesson } from '@plinth/domain';
-import { sizes, spacing } from '@plinth/tokens';
+import { spacing } from '@plinth/tokens';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Button, ErrorMessage, Icon, Text } from '../../../components/ui';
@@ -41,7 +41,8 @@ export function ReadControls({
             <Button
               label="Undo"
               accessibilityLabel="Undo mark as read"
-              variant="text"
+              icon="arrow-undo-outline"
+              variant="secondary"
               onPress={readToggle.run}
             />
           </View>
@@ -60,6 +61,6 @@ export function ReadControls({
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, marginTop: spacing.md },
-  status: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusText: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  statusText: { flexGrow: 1, flexBasis: 130 },
 });

@@ -9,7 +9,7 @@ import {
   type Shape,
 } from './shapes';
 
-const { outline, muted, tissue, squeeze, release } = DIAGRAM_COLORS;
+const { background, outline, muted, tissue, squeeze, release } = DIAGRAM_COLORS;
 
 function createCurve(path: string, stroke: string): Shape {
   return { path, stroke, strokeWidth: 5 };
@@ -89,7 +89,7 @@ export const PAIN_CYCLE_DIAGRAM: Diagram = {
     createArrow([180, 76], [205, 107], outline),
     createArrow([188, 144], [112, 144], outline),
     createArrow([95, 107], [120, 76], outline),
-    { path: 'M 158 126 L 146 162', stroke: DIAGRAM_COLORS.background, strokeWidth: 20 },
+    { path: 'M 158 126 L 146 162', stroke: background, strokeWidth: 20 },
     { path: 'M 158 126 L 146 162', stroke: release, strokeWidth: 8 },
     createLeaderLine([146, 198], [146, 172]),
   ],

@@ -8,18 +8,19 @@ import {
   type Diagram,
   DIAGRAM_COLORS,
   type DiagramLabel,
-  LEFT_PANEL_X,
-  RIGHT_PANEL_X,
   type Shape,
   translateShapes,
 } from './shapes';
 
 const { outline, muted, tissue, squeeze, release } = DIAGRAM_COLORS;
 
-const LIFTED_FLOOR = 'M -56 112 C -30 120 30 120 56 112';
-const LOWERED_FLOOR = 'M -56 112 C -36 158 36 158 56 112';
+const LEFT_PANEL_X = 76;
+const RIGHT_PANEL_X = 224;
+
+const LIFTED_FLOOR = 'M -52 112 C -30 120 30 120 52 112';
+const LOWERED_FLOOR = 'M -52 112 C -34 156 34 156 52 112';
 const PELVIC_BONES: Shape = {
-  path: 'M -64 62 Q -66 92 -57 112 M 64 62 Q 66 92 57 112',
+  path: 'M -58 62 Q -60 92 -52 112 M 58 62 Q 60 92 52 112',
   stroke: muted,
   strokeWidth: 12,
 };

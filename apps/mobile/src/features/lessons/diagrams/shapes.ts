@@ -3,10 +3,6 @@ import { colors } from '@plinth/tokens';
 
 export const DIAGRAM_WIDTH = 300;
 
-/** The centres of two side-by-side panels. */
-export const LEFT_PANEL_X = 76;
-export const RIGHT_PANEL_X = 224;
-
 const ARROW_HEAD_LENGTH = 8;
 const ARROW_HEAD_RADIANS = 0.65;
 

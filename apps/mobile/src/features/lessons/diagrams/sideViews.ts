@@ -20,7 +20,7 @@ const SPINE =
 const BLADDER =
   'M 97 68 C 99 47 126 39 148 42 C 172 45 182 66 176 83 C 171 96 156 103 146 105 C 128 103 95 90 97 68 Z';
 const RECTUM =
-  'M 190 36 C 205 56 203 78 191 100 C 183 114 179 128 183 146 C 186 158 186 174 186 190 L 195 190 C 195 172 195 158 199 146 C 205 130 222 116 228 94 C 233 72 224 44 209 26 C 200 17 184 26 190 36 Z';
+  'M 196 46 C 205 62 202 80 191 100 C 183 114 179 128 183 146 C 186 158 186 174 186 190 L 195 190 C 195 172 195 158 199 146 C 205 130 222 116 228 94 C 233 74 226 52 215 37 C 207 27 190 35 196 46 Z';
 const URETHRA =
   'M 146 104 L 146 154 C 146 178 126 178 106 169 C 88 161 72 156 62 169 C 56 177 54.5 190 54.5 207';
 const PELVIC_FLOOR = 'M 104 131 C 130 156 200 163 236 130';
@@ -39,7 +39,8 @@ function createPelvis(floorColor: string): Shape[] {
     createOrgan(createCirclePath([147, 121], 17)),
     createOrgan(BLADDER),
     { path: URETHRA, stroke: outline, strokeWidth: 8 },
-    { path: `${URETHRA} M 146 104 L 146 96`, stroke: background, strokeWidth: 4.5 },
+    { path: URETHRA, stroke: background, strokeWidth: 4.5 },
+    // Covers the line cap, so that the urethra opens into the bladder.
     { path: createCirclePath([146, 97], 6), fill: background },
   ];
 }
@@ -50,21 +51,22 @@ export const ANATOMY_DIAGRAM: Diagram = {
   shapes: [
     ...createPelvis(squeeze),
     createLeaderLine([52, 110], [86, 110]),
-    createLeaderLine([168, 24], [157, 121]),
-    createLeaderLine([258, 40], [215, 76]),
+    { path: 'M 185 26 L 185 92', stroke: outline, strokeWidth: 1 },
+    createLeaderLine([185, 92], [157, 121]),
+    createLeaderLine([204, 228], [210, 98]),
     createLeaderLine([264, 228], [249, 124]),
-    createLeaderLine([150, 228], [166, 152]),
+    createLeaderLine([134, 228], [166, 152]),
     createLeaderLine([36, 228], [54, 194]),
   ],
   labels: [
     { text: 'Front', x: 36, y: 4 },
     { text: 'Pubic\nbone', x: 30, y: 91 },
     { text: 'Bladder', x: 138, y: 61 },
-    { text: 'Prostate', x: 150, y: 6 },
-    { text: 'Rectum', x: 268, y: 20 },
-    { text: 'Urethra', x: 38, y: 230 },
-    { text: 'Pelvic floor', x: 150, y: 230, isStrong: true },
-    { text: 'Tailbone', x: 260, y: 230 },
+    { text: 'Prostate', x: 178, y: 6 },
+    { text: 'Urethra', x: 36, y: 230 },
+    { text: 'Pelvic floor', x: 116, y: 230, isStrong: true },
+    { text: 'Rectum', x: 196, y: 230 },
+    { text: 'Tailbone', x: 264, y: 230 },
   ],
 };
 
@@ -74,7 +76,7 @@ export const SELF_CHECK_DIAGRAM: Diagram = {
   shapes: [
     ...createPelvis(squeeze),
     ...FINGERTIPS,
-    createArrow([30, 146], [58, 130], squeeze),
+    createArrow([32, 156], [58, 134], squeeze),
     createArrow([97, 212], [97, 186], squeeze),
     createArrow([165, 185], [165, 165], squeeze),
   ],
