@@ -1,0 +1,161 @@
+import fc from 'fast-check';
+
+import {
+  buildHistory,
+  buildPainLog,
+  buildScreening,
+  getTimeDaysAgo,
+  NOW,
+} from '../../test/builders';
+import { MAX_PAIN_SCORE } from '../pain';
+import { canSuggestSqueezes } from '../program';
+import { GOALS, PAIN_FLAGS, type PainLog } from '../records';
+import { getLesson, LESSONS } from './catalog';
+import {
+  getFirstLesson,
+  getLessonNumber,
+  getNextLesson,
+  getReadingList,
+  type ReadingList,
+} from './readingList';
+
+const LESSON_IDS = LESSONS.map(({ id }) => id);
+
+function getSuggestedIds(...painLogs: PainLog[]): string[] {
+  return getReadingList(buildHistory({ painLogs }), NOW).suggested.map(({ id }) => id);
+}
+
+describe('getFirstLesson', () => {
+  it.each([
+    [{ goal: 'postSurgery' }, 'after-surgery'],
+    [{ goal: 'exertionLeak' }, 'finding-the-muscle'],
+    [{ goal: 'urgency' }, 'calming-an-urge'],
+    [{ goal: 'painTension' }, 'letting-go'],
+    [{ goal: 'exertionLeak', hasDifficultyRelaxing: true }, 'letting-go'],
+    [{ goal: 'postSurgery', hasDifficultyRelaxing: true }, 'after-surgery'],
+    [{ goal: 'urgency', weeksSinceSurgery: 5 }, 'after-surgery'],
+    [{ goal: 'urgency', weeksSinceSurgery: 6 }, 'calming-an-urge'],
+  ] as const)('answers %j with %s', (answers, expectedId) => {
+    expect(getFirstLesson(buildScreening(answers)).id).toBe(expectedId);
+  });
+
+  it.each(GOALS)('answers bleeding or fever with getting-help for goal %s', (goal) => {
+    expect(getFirstLesson(buildScreening({ goal, hasBleedingOrFever: true })).id).toBe(
+      'getting-help',
+    );
+  });
+});
+
+describe('getReadingList', () => {
+  it('starts with flare-ups and release work while easing off', () => {
+    const lessonIds = getSuggestedIds(buildPainLog({ pain: 6 }));
+
+    expect(lessonIds.slice(0, 3)).toEqual(['flare-ups', 'letting-go', 'breathing']);
+  });
+
+  it('puts getting help ahead of flare-ups after logged bleeding', () => {
+    const lessonIds = getSuggestedIds(buildPainLog({ flags: ['bleeding'] }));
+
+    expect(lessonIds.slice(0, 2)).toEqual(['getting-help', 'flare-ups']);
+  });
+
+  it('restores the order of the goal once a pain log is 7 days old', () => {
+    const painLog = buildPainLog({ loggedAt: getTimeDaysAgo(7), pain: 8, flags: ['bleeding'] });
+
+    expect(getSuggestedIds(painLog)).toEqual(getSuggestedIds());
+  });
+
+  it('follows the latest screening', () => {
+    const screenings = [
+      buildScreening({ goal: 'painTension' }),
+      buildScreening({ goal: 'urgency' }),
+    ];
+
+    const { suggested } = getReadingList(buildHistory({ screenings }), NOW);
+
+    expect(suggested[0]?.id).toBe('calming-an-urge');
+  });
+});
+
+describe('a list of three suggested lessons and one deferred lesson', () => {
+  const readingList: ReadingList = {
+    suggested: ['letting-go', 'breathing', 'flare-ups'].map(getLesson),
+    deferred: [getLesson('the-knack')],
+  };
+
+  it('numbers the deferred lesson last', () => {
+    expect(getLessonNumber(readingList, getLesson('the-knack'))).toBe(4);
+  });
+
+  it('offers the first unread lesson', () => {
+    expect(getNextLesson(readingList, ['letting-go'])?.id).toBe('breathing');
+  });
+
+  it('offers the lesson after the current one ahead of an earlier one', () => {
+    expect(getNextLesson(readingList, [], 'breathing')?.id).toBe('flare-ups');
+  });
+
+  it('wraps around after the last suggested lesson', () => {
+    expect(getNextLesson(readingList, [], 'flare-ups')?.id).toBe('letting-go');
+  });
+
+  it('leads from the deferred lesson to the first suggested one', () => {
+    expect(getNextLesson(readingList, [], 'the-knack')?.id).toBe('letting-go');
+  });
+
+  it('offers nothing when only the current and the deferred lesson are unread', () => {
+    expect(getNextLesson(readingList, ['letting-go', 'breathing'], 'flare-ups')).toBeNull();
+  });
+});
+
+describe('for any history', () => {
+  const parameters = { seed: 5, numRuns: 200 };
+  const screeningArbitrary = fc
+    .record({
+      goal: fc.constantFrom(...GOALS),
+      weeksSinceSurgery: fc.option(fc.nat(12)),
+      hasDifficultyRelaxing: fc.boolean(),
+      hasBleedingOrFever: fc.boolean(),
+    })
+    .map(buildScreening);
+  const painLogArbitrary = fc
+    .record({
+      loggedAt: fc.integer({ min: getTimeDaysAgo(14), max: NOW }),
+      pain: fc.nat(MAX_PAIN_SCORE),
+      flags: fc.subarray([...PAIN_FLAGS]),
+    })
+    .map(buildPainLog);
+  const historyArbitrary = fc
+    .record({
+      screenings: fc.array(screeningArbitrary, { maxLength: 2 }),
+      painLogs: fc.array(painLogArbitrary, { maxLength: 1 }),
+    })
+    .map(buildHistory);
+
+  it('lists every lesson once', () => {
+    const property = fc.property(historyArbitrary, (history) => {
+      const { suggested, deferred } = getReadingList(history, NOW);
+
+      const lessonIds = [...suggested, ...deferred].map(({ id }) => id);
+
+      expect(lessonIds.sort()).toEqual([...LESSON_IDS].sort());
+    });
+
+    fc.assert(property, parameters);
+  });
+
+  it('never offers a squeeze lesson next while squeezes may not be suggested', () => {
+    const property = fc.property(
+      historyArbitrary.filter((history) => !canSuggestSqueezes(history, NOW)),
+      fc.subarray(LESSON_IDS),
+      fc.constantFrom(undefined, ...LESSON_IDS),
+      (history, readLessonIds, currentLessonId) => {
+        const lesson = getNextLesson(getReadingList(history, NOW), readLessonIds, currentLessonId);
+
+        expect(lesson?.kind).not.toBe('squeeze');
+      },
+    );
+
+    fc.assert(property, parameters);
+  });
+});
