@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { historyArbitrary, PROPERTY_OPTIONS } from '../../test/arbitraries';
 import {
   buildHistory,
   buildPainLog,
@@ -7,9 +8,8 @@ import {
   getTimeDaysAgo,
   NOW,
 } from '../../test/builders';
-import { MAX_PAIN_SCORE } from '../pain';
 import { canSuggestSqueezes } from '../program';
-import { GOALS, PAIN_FLAGS, type PainLog } from '../records';
+import type { PainLog } from '../records';
 import { getLesson, LESSONS } from './catalog';
 import {
   getFirstLesson,
@@ -109,29 +109,6 @@ describe('a list of three suggested lessons and one deferred lesson', () => {
 });
 
 describe('for any history', () => {
-  const parameters = { seed: 5, numRuns: 200 };
-  const screeningArbitrary = fc
-    .record({
-      goal: fc.constantFrom(...GOALS),
-      weeksSinceSurgery: fc.option(fc.nat(12)),
-      hasDifficultyRelaxing: fc.boolean(),
-      hasBleedingOrFever: fc.boolean(),
-    })
-    .map(buildScreening);
-  const painLogArbitrary = fc
-    .record({
-      loggedAt: fc.integer({ min: getTimeDaysAgo(14), max: NOW }),
-      pain: fc.nat(MAX_PAIN_SCORE),
-      flags: fc.subarray([...PAIN_FLAGS]),
-    })
-    .map(buildPainLog);
-  const historyArbitrary = fc
-    .record({
-      screenings: fc.array(screeningArbitrary, { maxLength: 2 }),
-      painLogs: fc.array(painLogArbitrary, { maxLength: 1 }),
-    })
-    .map(buildHistory);
-
   it('lists every lesson once', () => {
     const property = fc.property(historyArbitrary, (history) => {
       const { suggested, deferred } = getReadingList(history, NOW);
@@ -141,7 +118,7 @@ describe('for any history', () => {
       expect(lessonIds.sort()).toEqual([...LESSON_IDS].sort());
     });
 
-    fc.assert(property, parameters);
+    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   it('never offers a squeeze lesson next while squeezes may not be suggested', () => {
@@ -156,6 +133,6 @@ describe('for any history', () => {
       },
     );
 
-    fc.assert(property, parameters);
+    fc.assert(property, PROPERTY_OPTIONS);
   });
 });
