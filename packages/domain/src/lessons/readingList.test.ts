@@ -9,7 +9,7 @@ import {
   NOW,
 } from '../../test/builders';
 import { canSuggestSqueezes } from '../program';
-import type { PainLog } from '../records';
+import { GOALS, type PainLog } from '../records';
 import { getLesson, LESSONS } from './catalog';
 import {
   getFirstLesson,
