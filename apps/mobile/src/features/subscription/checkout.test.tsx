@@ -1,9 +1,10 @@
 import { buildEntitlement } from '@plinth/domain/test';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { renderPaywall } from '../../../test/paywall';
 import { advanceSeconds, suspendApp } from '../../../test/system';
 import {
+  doubleTapButton,
   getExposedText,
   pressButton,
   queryButton,
@@ -34,12 +35,8 @@ describe('purchasing', () => {
   it('starts one purchase on a double tap', async () => {
     const { services } = await renderPaywall();
     const purchaseSpy = jest.spyOn(services.billing, 'purchase');
-    const button = screen.getByRole('button', { name: 'Start free trial' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapButton('Start free trial');
 
     expect(purchaseSpy).toHaveBeenCalledTimes(1);
   });

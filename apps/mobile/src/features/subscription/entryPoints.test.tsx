@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { openReport } from '../../../test/flows';
 import { renderApp } from '../../../test/renderApp';
 import { openTab, pressButton, queryButton, queryHeading } from '../../../test/user';
+import { TAB_ROLE } from '../../components/ui/tabRole';
 
 const HISTORY = buildHistory({
   screenings: [buildScreening({ screenedAt: getTimeDaysAgo(20) })],
@@ -72,7 +73,7 @@ describe('a purchase', () => {
 
     await completePurchase();
 
-    expect(screen.getByRole('tab', { name: 'Adherence' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Adherence' })).toBeSelected();
     expect(queryButton(/^See beyond 7 days/)).toBeNull();
   });
 
