@@ -71,11 +71,12 @@ function applyPainSignal(state: ReplayState, painLog: PainLog): void {
 }
 
 function applyComfortableCheck(state: ReplayState, painLog: PainLog): void {
+  if (state.seconds === MAX_HOLD_SECONDS) return;
   if (getCurrentTrack(state.symptoms) === 'releaseFirst') return;
   if (getEaseOffStatus(state.symptoms, painLog.loggedAt, painLog.localDate)) return;
 
   state.checkCount = (state.checkCount + 1) % CHECKS_PER_INCREASE;
-  if (state.checkCount === 0 && state.seconds < MAX_HOLD_SECONDS) {
+  if (state.checkCount === 0) {
     state.seconds += 1;
     state.change = 'increased';
   }

@@ -46,10 +46,11 @@ function getPeriodDates(firstDate: LocalDate, periodIndex: number): DateRange {
   return { startDate, endDate: addCalendarDays(startDate, DAYS_PER_WEEK - 1) };
 }
 
-function summarizeSessions(sessions: Session[]) {
+function createWeeklyStats(period: DateRange, sessions: Session[]): WeeklyStats {
   const credit = sumSessionCredit(sessions);
   const practisedDayCount = new Set(sessions.map((session) => session.localDate)).size;
   return {
+    ...period,
     sessions,
     credit,
     practisedDayCount,
@@ -58,23 +59,36 @@ function summarizeSessions(sessions: Session[]) {
   };
 }
 
-/** Returns every period from the first date to today, oldest first, including empty ones. */
-export function getWeeklyStats(history: PracticeHistory, now: number): WeeklyStats[] {
-  const { startDate: firstDate, endDate: today } = getRecordedRange(history, now);
-  const periodCount = getPeriodIndex(firstDate, today) + 1;
-  const sessionsByPeriod = Array.from({ length: periodCount }, (): Session[] => []);
-  for (const session of history.sessions) {
-    sessionsByPeriod[getPeriodIndex(firstDate, session.localDate)]?.push(session);
+/**
+ * Returns the periods from the first record to today, oldest first, including empty ones.
+ * @param range Limits the result to the periods that overlap it.
+ */
+export function getWeeklyStats(
+  history: PracticeHistory,
+  now: number,
+  range?: DateRange,
+): WeeklyStats[] {
+  const recordedRange = getRecordedRange(history, now);
+  const firstDate = recordedRange.startDate;
+  const { startDate, endDate } = range ?? recordedRange;
+  const firstIndex = getPeriodIndex(firstDate, startDate);
+  const lastIndex = getPeriodIndex(firstDate, endDate);
+  const coveredSessions = filterByDateRange(history.sessions, {
+    startDate: getPeriodDates(firstDate, firstIndex).startDate,
+    endDate: getPeriodDates(firstDate, lastIndex).endDate,
+  });
+
+  const sessionsByPeriod = Array.from({ length: lastIndex - firstIndex + 1 }, (): Session[] => []);
+  for (const session of coveredSessions) {
+    sessionsByPeriod[getPeriodIndex(firstDate, session.localDate) - firstIndex]?.push(session);
   }
-  return sessionsByPeriod.map((sessions, periodIndex) => ({
-    ...getPeriodDates(firstDate, periodIndex),
-    ...summarizeSessions(sessions),
-  }));
+  return sessionsByPeriod.map((sessions, offset) =>
+    createWeeklyStats(getPeriodDates(firstDate, firstIndex + offset), sessions),
+  );
 }
 
-/** Returns the period that contains today, without computing the earlier ones. */
 export function getCurrentWeeklyStats(history: PracticeHistory, now: number): WeeklyStats {
   const { startDate: firstDate, endDate: today } = getRecordedRange(history, now);
   const period = getPeriodDates(firstDate, getPeriodIndex(firstDate, today));
-  return { ...period, ...summarizeSessions(filterByDateRange(history.sessions, period)) };
+  return createWeeklyStats(period, filterByDateRange(history.sessions, period));
 }

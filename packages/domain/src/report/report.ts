@@ -73,9 +73,9 @@ export function buildReport(
     track: screening.track,
     weeksSinceSurgery: getWeeksSinceSurgery(screening, getStartOfDate(range.endDate)),
     total: summarizePeriod(sessions, range),
-    weeks: getWeeklyStats(history, now)
-      .filter((week) => week.endDate >= range.startDate && week.startDate <= range.endDate)
-      .map((week) => summarizePeriod(week.sessions, intersectRanges(week, range))),
+    weeks: getWeeklyStats(history, now, range).map((week) =>
+      summarizePeriod(week.sessions, intersectRanges(week, range)),
+    ),
     warningSigns: getWarningSigns(filterByDateRange(history.screenings, range), painLogs),
     painLogs,
   };
