@@ -4,6 +4,7 @@ export const URGENT_SIGNS: readonly string[] = [
   'Heavy bleeding, or clots in your urine',
   'Fever or shakes, above all after prostate surgery',
   'Chest pain, breathlessness or calf pain after surgery',
+  'Sudden, severe pain in a testicle',
   'New numbness around your genitals or anus',
   'Loss of bowel control',
 ];
