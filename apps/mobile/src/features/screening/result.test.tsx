@@ -46,6 +46,12 @@ it('gives every reason in terms of the answers', async () => {
   );
 });
 
+it('names the lesson to read first', async () => {
+  await renderResult({ goal: 'painTension' });
+
+  expect(screen.getByText('Read first: Letting go')).toBeVisible();
+});
+
 it('shows the care card for pain 7', async () => {
   await renderResult({ painScore: 7 });
 

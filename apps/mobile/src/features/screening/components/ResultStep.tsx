@@ -1,5 +1,7 @@
 import {
   createScreening,
+  getFirstLesson,
+  getReadingMinutes,
   getTemplateSeconds,
   getWeekTemplates,
   INITIAL_HOLD_SECONDS,
@@ -54,6 +56,7 @@ export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: R
   const previousScreening = history.screenings.at(-1);
   const screening = createScreening(answers, now);
   const { track } = screening;
+  const firstLesson = getFirstLesson(screening);
   const save = useAsyncAction('storage_failed', async () => {
     await saveScreening(createScreening(answers, Date.now()));
     onSaved();
@@ -96,6 +99,11 @@ export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: R
           subtitle="8 weeks. The first is free."
         />
       )}
+      <ListRow
+        icon="book-outline"
+        title={`Read first: ${firstLesson.title}`}
+        subtitle={`${getReadingMinutes(firstLesson)} min, in the Lessons tab`}
+      />
       <Section title="Your answers · tap to change">
         {QUESTION_PAGES.flatMap((page, pageIndex) =>
           page.answerKeys.map((key) => (
