@@ -1,6 +1,6 @@
 import { colors, sizes, spacing } from '@plinth/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, type Ref, use } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when a child, such as a list or a pager, scrolls and pads its own content. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -22,7 +21,7 @@ export function useBottomPadding(): number {
   return (tabBarHeight ?? insets.bottom) + spacing.lg;
 }
 
-export function Screen({ topBar, footer, isScrollable = true, scrollRef, children }: ScreenProps) {
+export function Screen({ topBar, footer, isScrollable = true, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const contentPadding = {
@@ -36,7 +35,6 @@ export function Screen({ topBar, footer, isScrollable = true, scrollRef, childre
         {topBar}
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentPadding]}
           >

@@ -24,7 +24,7 @@ const STYLES = `
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th, td { padding: 3pt 8pt 3pt 0; border-bottom: 0.5pt solid gray; text-align: left; vertical-align: top; }
-  thead th { border-bottom: 1.25pt solid black; vertical-align: bottom; }
+  thead th { border-bottom: 1.25pt solid black; vertical-align: bottom; white-space: pre; }
   td:first-child { white-space: nowrap; }
   .summary th { width: 28%; }
   .weeks tr > :not(:first-child) { text-align: right; }
@@ -77,7 +77,7 @@ function renderPainLogs(painLogs: PainLog[], dates: DateFormatter) {
   if (painLogs.length === 0) return '<p>No entries in this period.</p>';
   return renderDataTable(
     'pain',
-    ['Date', 'Logged', 'Pain (0–10)', 'Signs', 'Effort (1–5)', 'Note'],
+    ['Date', 'Logged', 'Pain\n0–10', 'Signs', 'Effort\n1–5', 'Note'],
     painLogs.map((painLog) => [
       dates.formatFullDate(painLog.localDate),
       painLog.sessionId === null ? 'Separately' : 'Session',
