@@ -70,8 +70,18 @@ async function walkPelvicPain(driver: PreviewDriver) {
   await driver.captureFullScreen('home-release-first');
 }
 
+async function walkRetake(driver: PreviewDriver) {
+  await driver.openScenario('premiumWeek5');
+  await driver.pressButton('Settings');
+  await driver.pressButton(/^Retake screening/);
+  await startWithoutSurgery(driver, /^Sudden urges/);
+  await answerSymptomPages(driver, listSymptomAnswers(7, 'No', 'No'));
+  await driver.captureFullScreen('result-retake');
+}
+
 export async function walkScreens(driver: PreviewDriver) {
   await walkAfterSurgery(driver);
   await walkUrgencyWithFever(driver);
   await walkPelvicPain(driver);
+  await walkRetake(driver);
 }

@@ -48,6 +48,10 @@ async function walkCheck(driver: PreviewDriver) {
   await driver.captureScreen('care-sheet');
   await driver.pressButton('I understand');
   await driver.captureFullScreen('home-easing-off');
+  await driver.pressButton('Start');
+  await driver.advanceSeconds(200);
+  await driver.pressButton('Skip this check');
+  await driver.captureScreen('home-done');
 }
 
 export async function walkScreens(driver: PreviewDriver) {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScalePicker, Text } from './ui';
 
-const PAIN_ANCHORS = [
-  { minimumScore: 0, text: 'No pain at all' },
-  { minimumScore: 1, text: 'Mild: you notice it, but can ignore it' },
-  { minimumScore: 4, text: 'Moderate: it gets in your way' },
-  { minimumScore: 7, text: 'Severe: it’s hard to think of much else' },
+const PAIN_LEVELS = [
+  { minimumScore: 0, label: 'None' },
+  { minimumScore: 1, label: 'Mild' },
+  { minimumScore: 4, label: 'Moderate' },
+  { minimumScore: 7, label: 'Severe' },
 ];
 
 interface PainScaleProps {
@@ -17,9 +17,7 @@ interface PainScaleProps {
 }
 
 export function PainScale({ score, onChange }: PainScaleProps) {
-  const anchor = PAIN_ANCHORS.findLast(
-    ({ minimumScore }) => score !== null && score >= minimumScore,
-  );
+  const level = PAIN_LEVELS.findLast(({ minimumScore }) => score !== null && score >= minimumScore);
   return (
     <View style={styles.scale}>
       <ScalePicker
@@ -29,11 +27,25 @@ export function PainScale({ score, onChange }: PainScaleProps) {
         value={score}
         onChange={onChange}
       />
-      <Text variant="caption" color={anchor ? 'primary' : 'secondary'}>
-        {anchor?.text ?? '0 is no pain, 5 is moderate, 10 is the worst'}
-      </Text>
+      <View style={styles.anchors}>
+        <Text variant="caption" color="secondary">
+          0 is no pain
+        </Text>
+        <Text variant="captionStrong">{level?.label}</Text>
+        <Text variant="caption" color="secondary">
+          10 is the worst
+        </Text>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ scale: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  scale: { gap: spacing.sm },
+  anchors: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -23,6 +23,10 @@ it.each([
   expect(getWeeklyStats(history, NOW).map((week) => week.startDate)).toEqual(expectedStartDates);
 });
 
+it('has no periods without a record', () => {
+  expect(getWeeklyStats(buildHistory({ screenings: [] }), NOW)).toEqual([]);
+});
+
 it('starts at a session that is dated before the screening', () => {
   const history = buildHistory({ sessions: [buildSession({ localDate: '2027-02-12' })] });
 

@@ -68,6 +68,8 @@ export function getWeeklyStats(
   now: number,
   range?: DateRange,
 ): WeeklyStats[] {
+  if (history.screenings.length + history.sessions.length === 0) return [];
+
   const recordedRange = getRecordedRange(history, now);
   const firstDate = recordedRange.startDate;
   const { startDate, endDate } = range ?? recordedRange;

@@ -1,5 +1,5 @@
 import { colors, radii, sizes, spacing } from '@plinth/tokens';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SurfaceContext } from './surface';
 import { TAB_ROLE } from './tabRole';
@@ -12,17 +12,10 @@ interface SegmentedControlProps<Option extends string> {
   onSelect: (option: Option) => void;
 }
 
-/** Scrolls sideways when large text makes the options wider than the screen. */
+/** Wraps when large text makes the options wider than the screen. */
 export function SegmentedControl<Option extends string>(props: SegmentedControlProps<Option>) {
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.control}
-      contentContainerStyle={styles.content}
-    >
+    <View role="tablist" style={styles.control}>
       {props.options.map((option) => {
         const isSelected = option === props.selectedOption;
         return (
@@ -41,13 +34,17 @@ export function SegmentedControl<Option extends string>(props: SegmentedControlP
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 0, borderRadius: radii.round, backgroundColor: colors.card },
-  content: { flexGrow: 1 },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.card,
+  },
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,

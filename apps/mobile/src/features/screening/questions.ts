@@ -44,12 +44,12 @@ export const QUESTION_PAGES: QuestionPage[] = [
   },
   {
     question: 'Does it hurt to ejaculate, or after exercise?',
-    scope: 'Pelvic pain then or in the hours after. Choose No if it doesn’t apply.',
+    scope: 'Then or in the hours after. Choose No if it doesn’t apply.',
     purpose: 'Both work these muscles hard.',
     answerKeys: ['hasEjaculationPain', 'hasExercisePain'],
   },
   {
-    question: 'Is it hard to relax those muscles, or to start peeing?',
+    question: 'Is it hard to relax your pelvic muscles, or to start peeing?',
     scope: 'You feel clenched between your legs, or have to wait or push to get going.',
     purpose: 'A muscle has to let go before it can get stronger.',
     answerKeys: ['hasDifficultyRelaxing'],

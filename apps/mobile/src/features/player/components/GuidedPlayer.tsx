@@ -27,9 +27,9 @@ interface GuidedPlayerProps extends PlayerCallbacks {
 }
 
 function useGuideDiameter(): number {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const freeHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const freeHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT * Math.max(1, fontScale);
   const freeWidth = width - 2 * spacing.xxxl;
   return Math.max(MIN_GUIDE_DIAMETER, Math.min(freeHeight, freeWidth, MAX_GUIDE_DIAMETER));
 }
