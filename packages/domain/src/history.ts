@@ -1,5 +1,5 @@
 /** Immutable updates that keep each array of a `PracticeHistory` ordered and free of repeated ids. */
-import type { PainLog, PracticeHistory, Session } from './records';
+import type { PainLog, PracticeHistory, Screening, Session } from './records';
 
 function upsertRecord<T extends { id: string }>(
   records: T[],
@@ -12,6 +12,10 @@ function upsertRecord<T extends { id: string }>(
   );
   result.splice(previousIndex + 1, 0, record);
   return result;
+}
+
+export function addScreening(history: PracticeHistory, screening: Screening): PracticeHistory {
+  return { ...history, screenings: [...history.screenings, screening] };
 }
 
 export function upsertSession(history: PracticeHistory, session: Session): PracticeHistory {

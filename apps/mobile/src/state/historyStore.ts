@@ -1,4 +1,5 @@
 import {
+  addScreening,
   type PainLog,
   type PracticeHistory,
   removePainLog,
@@ -37,9 +38,7 @@ export async function loadHistoryStore(connection: Connection, createId: () => s
     history: storedHistory,
     async saveScreening(screening) {
       await writeScreening(connection, screening, createId);
-      set(({ history }) => ({
-        history: { ...history, screenings: [...history.screenings, screening] },
-      }));
+      set(({ history }) => ({ history: addScreening(history, screening) }));
     },
     saveCheckpoint: (session) => writeSession(connection, session),
     async saveSession(session) {

@@ -9,15 +9,9 @@ import {
   NOW,
 } from '../../test/builders';
 import { canSuggestSqueezes } from '../program';
-import { GOALS, type PainLog } from '../records';
+import { GOALS, type PainLog, type ScreeningAnswers } from '../records';
 import { getLesson, LESSONS } from './catalog';
-import {
-  getFirstLesson,
-  getLessonNumber,
-  getNextLesson,
-  getReadingList,
-  type ReadingList,
-} from './readingList';
+import { getLessonNumber, getNextLesson, getReadingList, type ReadingList } from './readingList';
 
 const LESSON_IDS = LESSONS.map(({ id }) => id);
 
@@ -25,7 +19,12 @@ function getSuggestedIds(...painLogs: PainLog[]): string[] {
   return getReadingList(buildHistory({ painLogs }), NOW).suggested.map(({ id }) => id);
 }
 
-describe('getFirstLesson', () => {
+describe('the first lesson after a screening', () => {
+  function getFirstLessonId(answers: Partial<ScreeningAnswers>) {
+    const history = buildHistory({ screenings: [buildScreening(answers)] });
+    return getReadingList(history, NOW).suggested[0]?.id;
+  }
+
   it.each([
     [{ goal: 'postSurgery' }, 'after-surgery'],
     [{ goal: 'exertionLeak' }, 'finding-the-muscle'],
@@ -35,14 +34,12 @@ describe('getFirstLesson', () => {
     [{ goal: 'postSurgery', hasDifficultyRelaxing: true }, 'after-surgery'],
     [{ goal: 'urgency', weeksSinceSurgery: 5 }, 'after-surgery'],
     [{ goal: 'urgency', weeksSinceSurgery: 6 }, 'calming-an-urge'],
-  ] as const)('answers %j with %s', (answers, expectedId) => {
-    expect(getFirstLesson(buildScreening(answers)).id).toBe(expectedId);
+  ] as const)('for %j is %s', (answers, expectedId) => {
+    expect(getFirstLessonId(answers)).toBe(expectedId);
   });
 
-  it.each(GOALS)('answers bleeding or fever with getting-help for goal %s', (goal) => {
-    expect(getFirstLesson(buildScreening({ goal, hasBleedingOrFever: true })).id).toBe(
-      'getting-help',
-    );
+  it.each(GOALS)('is getting-help after bleeding or fever for goal %s', (goal) => {
+    expect(getFirstLessonId({ goal, hasBleedingOrFever: true })).toBe('getting-help');
   });
 });
 

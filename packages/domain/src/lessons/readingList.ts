@@ -1,6 +1,6 @@
 import { isEasingOff, isInSafetyWindow } from '../pain';
 import { canSuggestSqueezes } from '../program';
-import type { Goal, PracticeHistory, Screening } from '../records';
+import type { Goal, PracticeHistory } from '../records';
 import { needsClearanceNote } from '../screening';
 import { getLesson, LESSONS } from './catalog';
 import type { Lesson } from './lesson';
@@ -76,12 +76,4 @@ export function getNextLesson(
   const startIndex = suggested.findIndex(({ id }) => id === currentLessonId) + 1;
   const candidates = [...suggested.slice(startIndex), ...suggested.slice(0, startIndex)];
   return candidates.find(({ id }) => id !== currentLessonId && !readLessonIds.includes(id)) ?? null;
-}
-
-/** Returns the lesson to read first, judged from `screening` alone. */
-export function getFirstLesson(screening: Screening): Lesson {
-  const history = { screenings: [screening], sessions: [], painLogs: [] };
-  const [lesson] = getReadingList(history, screening.screenedAt).suggested;
-  if (!lesson) throw new Error(`No lesson is suggested for track "${screening.track}"`);
-  return lesson;
 }

@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { Text } from './Text';
 
 const SAVE_ERROR_MESSAGE =
@@ -8,10 +6,7 @@ const SAVE_ERROR_MESSAGE =
 
 /** Announces `message` to screen readers when it appears. The default suits a failed save. */
 export function ErrorMessage({ message = SAVE_ERROR_MESSAGE }: { message?: string }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <Text role="alert" variant="caption" color="danger">
       {message}

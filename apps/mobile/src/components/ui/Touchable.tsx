@@ -33,7 +33,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
       onPress={() => onPress()}
       onPressIn={() => animateScale(motion.pressedScale)}
       onPressOut={() => animateScale(1)}
-      style={[style, scaleStyle, disabled && styles.disabled]}
+      style={[style, scaleStyle, disabled && !props['aria-busy'] && styles.disabled]}
       {...props}
     />
   );

@@ -59,6 +59,7 @@ export function HomeScreen() {
         />
       )}
       <HomeNotices overview={overview} />
+      <SubscriptionNotice />
       <TodaySessions overview={overview} isDiscreet={isDiscreet} />
       {releaseAlternative && (
         <ListRow
@@ -76,7 +77,6 @@ export function HomeScreen() {
         variant="secondary"
         onPress={() => navigation.navigate('PainCheck', { sessionId: null })}
       />
-      <SubscriptionNotice />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import {
   PAIN_ANSWER_KEYS,
   type ScreeningAnswers,
   selectTrack,
-  type Track,
   type TrackReason,
   WEEKS_PER_YEAR,
 } from '@plinth/domain';
@@ -12,14 +11,6 @@ import { GOAL_LABELS } from '../../lib/format/labels';
 import { formatList } from '../../lib/format/lists';
 import { formatCount } from '../../lib/format/numbers';
 import { ANSWER_LABELS, type AnswerKey, QUESTION_PAGES } from './questions';
-
-export const FIRST_WEEKS_TEXT: Record<Track, string> = {
-  strengthen:
-    'You start lying down, with short holds and quick squeezes, then move to a chair. Every session ends by letting go.',
-  balanced:
-    'Each day has one session of light holds and one of pure release. From week 3 you rehearse calming an urge.',
-  releaseFirst: 'You start by learning to let go. Your first two weeks have no squeezing at all.',
-};
 
 const PAIN_SITUATIONS = {
   hasSittingPain: 'when you sit',

@@ -1,4 +1,4 @@
-import { buildEntitlement, buildHistory, buildSessions } from '@plinth/domain/test';
+import { buildEntitlement, buildHistory, buildPainLog, buildSessions } from '@plinth/domain/test';
 import { screen } from '@testing-library/react-native';
 
 import { answerScreening } from '../../../test/flows';
@@ -56,5 +56,21 @@ describe('a retake in week 5', () => {
     await pressButton('Cancel');
 
     expect(screen.getByText('You are on Strengthen')).toBeVisible();
+  });
+});
+
+describe('a retake that gives strengthen while easing off', () => {
+  it.each([
+    ['says that only release work is suggested', /^You are still easing off/],
+    ['names the flare-up lesson rather than a squeeze lesson', 'Read first: Pain and flare-ups'],
+  ])('%s', async (_description, expectedText) => {
+    await renderApp({
+      history: buildHistory({ painLogs: [buildPainLog({ pain: 4 }), buildPainLog({ pain: 5 })] }),
+    });
+    await pressButton('Retake screening');
+
+    await answerScreening();
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 });

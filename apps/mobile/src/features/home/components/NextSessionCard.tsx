@@ -61,15 +61,15 @@ export function NextSessionCard({ overview, template, isDiscreet, onStart }: Nex
     <Card surface={isDiscreet ? 'card' : kindSurface} style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.labels}>
-          <Text variant="eyebrow">{isDayDone ? 'Both sessions in' : 'Up next'}</Text>
+          <Text variant="eyebrow">{isDayDone ? 'Two of two' : 'Up next'}</Text>
           <Heading variant="titleLarge">{isDayDone ? 'Done for today' : name}</Heading>
-          <Text>{isDayDone ? 'Rest is part of it. See you tomorrow.' : summary}</Text>
+          <Text>{isDayDone ? 'Rest is part of the plan.' : summary}</Text>
         </View>
         <WeekRing weeklyStats={overview.weeklyStats} />
       </View>
       {!isDiscreet && (
         <Text variant="caption">
-          {isDayDone ? `Next is ${name} · ${summary}` : describeRecommendation(overview)}
+          {isDayDone ? `Your next session is ${name}.` : describeRecommendation(overview)}
         </Text>
       )}
       <Button

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, ErrorMessage, ProgressBar, Screen, Text, TopBar } from '../../../components/ui';
+import { useAnnouncement } from '../../../lib/hooks/useAnnouncement';
 import { useServices } from '../../../lib/services';
 import { type AnswerDraft, countAnsweredPages } from '../draft';
 import { QUESTION_PAGES } from '../questions';
@@ -29,9 +30,7 @@ export function QuestionsStep(props: QuestionsStepProps) {
   const hasOwnErrorMessage = page?.answerKeys.includes('weeksSinceSurgery');
   const position = `${pageIndex + 1} of ${QUESTION_PAGES.length}`;
 
-  useEffect(() => {
-    if (page) AccessibilityInfo.announceForAccessibility(page.question);
-  }, [page]);
+  useAnnouncement(page?.question ?? '');
 
   function submitPage() {
     if (!isAnswered) {

@@ -1,6 +1,8 @@
 import {
   createScreening,
-  getFirstLesson,
+  addScreening,
+  getNextLesson,
+  getReadingList,
   getReadingMinutes,
   getTemplateSeconds,
   getWeekTemplates,
@@ -23,17 +25,16 @@ import {
   ListRow,
   Screen,
   Section,
-  Text,
   TopBar,
 } from '../../../components/ui';
-import { TRACK_LABELS } from '../../../lib/format/labels';
 import { formatMinutes } from '../../../lib/format/numbers';
 import { useAsyncAction } from '../../../lib/hooks/useAsyncAction';
 import { useNow } from '../../../lib/hooks/useNow';
-import { useHistoryStore } from '../../../state';
+import { useHistoryStore, useLessonStore } from '../../../state';
 import { ANSWER_LABELS, QUESTION_PAGES } from '../questions';
-import { describeReasons, FIRST_WEEKS_TEXT, formatAnswer } from '../resultText';
+import { describeReasons, formatAnswer } from '../resultText';
 import { RetakeChanges } from './RetakeChanges';
+import { TrackCard } from './TrackCard';
 
 interface ResultStepProps {
   answers: ScreeningAnswers;
@@ -53,10 +54,11 @@ function getFirstWeekMeanSeconds(track: Track): number {
 export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: ResultStepProps) {
   const now = useNow();
   const { history, saveScreening } = useHistoryStore();
+  const { readLessonIds } = useLessonStore();
   const previousScreening = history.screenings.at(-1);
   const screening = createScreening(answers, now);
-  const { track } = screening;
-  const firstLesson = getFirstLesson(screening);
+  const resultingHistory = addScreening(history, screening);
+  const firstLesson = getNextLesson(getReadingList(resultingHistory, now), readLessonIds);
   const save = useAsyncAction('storage_failed', async () => {
     await saveScreening(createScreening(answers, Date.now()));
     onSaved();
@@ -74,15 +76,7 @@ export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: R
     >
       <Header title="Your track" />
       {isSeverePain(answers.painScore) && <CareCard reason="severePain" />}
-      <Card surface={track === 'releaseFirst' ? 'release' : 'accent'}>
-        <Heading variant="displaySmall">{TRACK_LABELS[track]}</Heading>
-        {answers.hasBleedingOrFever && (
-          <Text variant="bodyStrong">
-            Get checked first. We suggest no session today, and only release work for 7 days.
-          </Text>
-        )}
-        <Text>{FIRST_WEEKS_TEXT[track]}</Text>
-      </Card>
+      <TrackCard history={resultingHistory} now={now} />
       {needsClearanceNote(screening, now) && <ClearanceNote />}
       <Card>
         <Heading variant="eyebrow" color="secondary">
@@ -95,15 +89,17 @@ export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: R
       ) : (
         <ListRow
           icon="time-outline"
-          title={`Twice a day, about ${formatMinutes(getFirstWeekMeanSeconds(track))}`}
+          title={`Twice a day, about ${formatMinutes(getFirstWeekMeanSeconds(screening.track))}`}
           subtitle="8 weeks. The first is free."
         />
       )}
-      <ListRow
-        icon="book-outline"
-        title={`Read first: ${firstLesson.title}`}
-        subtitle={`${getReadingMinutes(firstLesson)} min, in the Lessons tab`}
-      />
+      {firstLesson && (
+        <ListRow
+          icon="book-outline"
+          title={`Read first: ${firstLesson.title}`}
+          subtitle={`${getReadingMinutes(firstLesson)} min, in the Lessons tab`}
+        />
+      )}
       <Section title="Your answers · tap to change">
         {QUESTION_PAGES.flatMap((page, pageIndex) =>
           page.answerKeys.map((key) => (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorMessage, Text } from '../../../components/ui';
 import { STORE_ACCOUNT_NAME } from '../../../lib/billing/labels';
 import { STORE_UNAVAILABLE_TITLE } from '../paywallText';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../../lib/hooks/useAnnouncement';
 import type { Checkout } from '../useCheckout';
 
 const NOT_OWNED_MESSAGE = `No active subscription on this ${STORE_ACCOUNT_NAME}.`;

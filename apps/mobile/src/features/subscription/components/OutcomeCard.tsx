@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card, CardHeading, type IconName, type Surface, Text } from '../../../components/ui';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../../lib/hooks/useAnnouncement';
 
 interface OutcomeCardProps {
   icon: IconName;
