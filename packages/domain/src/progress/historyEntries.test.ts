@@ -7,7 +7,10 @@ import {
 } from '../../test/builders';
 import { listHistoryEntries } from './historyEntries';
 
-it('interleaves sessions and standalone pain logs, newest first', () => {
+it.each([
+  [10, ['newest', 'middle', 'oldest']],
+  [2, ['newest', 'middle']],
+])('interleaves up to %i sessions and standalone pain logs', (maxEntryCount, expectedIds) => {
   const history = buildHistory({
     sessions: [
       buildSession({ id: 'oldest', startedAt: getTimeDaysAgo(2) }),
@@ -16,14 +19,14 @@ it('interleaves sessions and standalone pain logs, newest first', () => {
     painLogs: [buildPainLog({ id: 'middle', loggedAt: getTimeDaysAgo(1) })],
   });
 
-  expect(listHistoryEntries(history).map(({ id }) => id)).toEqual(['newest', 'middle', 'oldest']);
+  expect(listHistoryEntries(history, maxEntryCount).map(({ id }) => id)).toEqual(expectedIds);
 });
 
 it('attaches a check to its session', () => {
   const session = buildSession();
   const painLogs = [buildCheck(session)];
 
-  expect(listHistoryEntries(buildHistory({ sessions: [session], painLogs }))).toMatchObject([
+  expect(listHistoryEntries(buildHistory({ sessions: [session], painLogs }), 10)).toMatchObject([
     { session, painLogs },
   ]);
 });

@@ -9,18 +9,25 @@ export interface HistoryEntry {
   painLogs: PainLog[];
 }
 
-/** Returns the entries newest first. */
-export function listHistoryEntries({ sessions, painLogs }: PracticeHistory): HistoryEntry[] {
-  const entriesById = new Map<string | null, HistoryEntry>();
-  for (const session of sessions) {
+/** Returns the latest `maxEntryCount` entries, newest first. */
+export function listHistoryEntries(
+  { sessions, painLogs }: PracticeHistory,
+  maxEntryCount: number,
+): HistoryEntry[] {
+  const entriesById = new Map<string, HistoryEntry>();
+  for (const session of sessions.slice(-maxEntryCount)) {
     const { id, startedAt: timestamp, localDate } = session;
     entriesById.set(id, { id, timestamp, localDate, session, painLogs: [] });
   }
   for (const painLog of painLogs) {
-    const { id, loggedAt: timestamp, localDate } = painLog;
-    const sessionEntry = entriesById.get(painLog.sessionId);
-    if (sessionEntry) sessionEntry.painLogs.push(painLog);
-    else entriesById.set(id, { id, timestamp, localDate, session: null, painLogs: [painLog] });
+    if (painLog.sessionId === null) {
+      const { id, loggedAt: timestamp, localDate } = painLog;
+      entriesById.set(id, { id, timestamp, localDate, session: null, painLogs: [painLog] });
+    } else {
+      entriesById.get(painLog.sessionId)?.painLogs.push(painLog);
+    }
   }
-  return [...entriesById.values()].sort((first, second) => second.timestamp - first.timestamp);
+  return [...entriesById.values()]
+    .sort((first, second) => second.timestamp - first.timestamp)
+    .slice(0, maxEntryCount);
 }

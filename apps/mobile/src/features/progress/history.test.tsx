@@ -1,8 +1,16 @@
 import type { PracticeHistory } from '@plinth/domain';
-import { buildCheck, buildHistory, buildPainLog, buildSession } from '@plinth/domain/test';
+import {
+  buildCheck,
+  buildHistory,
+  buildPainLog,
+  buildSession,
+  buildSessions,
+  getTimeDaysAgo,
+} from '@plinth/domain/test';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
+import { advanceSeconds } from '../../../test/system';
 import {
   getExposedText,
   openTab,
@@ -43,6 +51,22 @@ it('shows the check in the detail of its session', async () => {
   await pressButton(/^First holds/);
 
   expect(getExposedText()).toMatch(/Tired.*Pain: 2 of 10\nEffort: 4 of 5/s);
+});
+
+it('loads older entries when the list is scrolled to its end', async () => {
+  const oldestSession = buildSession({ kind: 'release', startedAt: getTimeDaysAgo(1) });
+  await renderHistory({ sessions: [oldestSession, ...buildSessions(100)] });
+
+  fireEvent.scroll(screen.getByTestId('progress-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 6500 },
+      contentSize: { width: 390, height: 7200 },
+      layoutMeasurement: { width: 390, height: 844 },
+    },
+  });
+  await advanceSeconds(1);
+
+  expect(queryButton(/^Slow breaths/)).toBeVisible();
 });
 
 describe('deletion', () => {

@@ -10,6 +10,7 @@ import { EntryDetail } from './EntryDetail';
 import { HistoryRow } from './HistoryRow';
 import { EmptyProgress, ProgressList } from './ProgressList';
 
+const PAGE_SIZE = 100;
 const DELETION_TITLES = { session: 'Delete this session?', painLog: 'Delete this pain log?' };
 
 type SheetContent = { type: 'detail'; entry: HistoryEntry } | DeletionTarget;
@@ -18,7 +19,8 @@ export function HistoryView() {
   const { history } = useHistoryStore();
   const dates = useDateFormatter();
   const [sheet, setSheet] = useState<SheetContent | null>(null);
-  const entries = listHistoryEntries(history);
+  const [maxEntryCount, setMaxEntryCount] = useState(PAGE_SIZE);
+  const entries = listHistoryEntries(history, maxEntryCount);
   const closeSheet = () => setSheet(null);
 
   if (entries.length === 0) return <EmptyProgress />;
@@ -26,6 +28,7 @@ export function HistoryView() {
     <>
       <ProgressList
         items={entries}
+        onEndReached={() => setMaxEntryCount(entries.length + PAGE_SIZE)}
         getKey={(entry) => entry.id}
         renderRow={(entry) => (
           <HistoryRow

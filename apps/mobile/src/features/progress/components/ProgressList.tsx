@@ -11,6 +11,7 @@ interface ProgressListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
+  onEndReached?: () => void;
 }
 
 export function ProgressList<Item>({
@@ -19,12 +20,15 @@ export function ProgressList<Item>({
   renderRow,
   header,
   footer,
+  onEndReached,
 }: ProgressListProps<Item>) {
   const paddingBottom = useBottomPadding();
   return (
     <FlashList
+      testID="progress-list"
       data={items}
       keyExtractor={getKey}
+      onEndReached={onEndReached}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<View>{footer}</View>}
