@@ -8,7 +8,6 @@ import {
   buildSessions,
   getTimeDaysAgo,
 } from '@plinth/domain/test';
-import { screen } from '@testing-library/react-native';
 
 import { answerScreening, deleteAllData, openReport } from '../flows';
 import { listTableRows } from '../htmlText';

@@ -2,7 +2,7 @@ import type { Phase } from '../program';
 import type { Settings } from '../records';
 import { getPhaseIndex, type PlayerState } from './playerState';
 
-export const PHASE_CUES = ['squeeze', 'release', 'rest', 'breatheIn', 'breatheOut'] as const;
+const PHASE_CUES = ['squeeze', 'release', 'rest', 'breatheIn', 'breatheOut'] as const;
 export type PhaseCue = (typeof PHASE_CUES)[number];
 
 export const CUES = [...PHASE_CUES, 'end'] as const;

@@ -1,7 +1,7 @@
 import type { Screening } from '../records';
 import { countCalendarDays, DAYS_PER_WEEK, toLocalDate } from '../time';
 
-export const CLEARANCE_WEEK_COUNT = 6;
+const CLEARANCE_WEEK_COUNT = 6;
 
 /** Returns the screening's answer plus the whole weeks that have passed since the screening. */
 export function getWeeksSinceSurgery(screening: Screening, now: number): number | null {

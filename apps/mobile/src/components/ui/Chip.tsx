@@ -1,5 +1,4 @@
 import { colors, radii, sizes, spacing } from '@plinth/tokens';
-
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from './Icon';

@@ -158,13 +158,21 @@ describe('loading the plans', () => {
     expect(queryButton('Start free trial')).toBeVisible();
   });
 
-  it('records a fault and shows it as an unavailable store', async () => {
+  it('shows a fault as an unavailable store', async () => {
+    const error = new Error('DEVELOPER_ERROR');
+    await renderPaywall({
+      configureServices: ({ billing }) => jest.spyOn(billing, 'getPlans').mockRejectedValue(error),
+    });
+
+    expect(queryHeading(UNAVAILABLE)).toBeVisible();
+  });
+
+  it('records a fault', async () => {
     const error = new Error('DEVELOPER_ERROR');
     const { services } = await renderPaywall({
       configureServices: ({ billing }) => jest.spyOn(billing, 'getPlans').mockRejectedValue(error),
     });
 
-    expect(queryHeading(UNAVAILABLE)).toBeVisible();
     expect(services.crashLogger.recordError).toHaveBeenCalledWith('billing_failed', error);
   });
 });

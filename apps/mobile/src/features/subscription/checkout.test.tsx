@@ -92,7 +92,7 @@ describe('purchasing', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(UNAVAILABLE);
   });
 
-  it('records a fault and shows it as an unavailable store', async () => {
+  it('shows a fault as an unavailable store', async () => {
     const { services } = await renderPaywall();
     const error = new Error('DEVELOPER_ERROR');
     jest.spyOn(services.billing, 'purchase').mockRejectedValue(error);
@@ -100,6 +100,15 @@ describe('purchasing', () => {
     await pressButton('Start free trial');
 
     expect(screen.getByRole('alert')).toHaveTextContent(UNAVAILABLE);
+  });
+
+  it('records a fault', async () => {
+    const { services } = await renderPaywall();
+    const error = new Error('DEVELOPER_ERROR');
+    jest.spyOn(services.billing, 'purchase').mockRejectedValue(error);
+
+    await pressButton('Start free trial');
+
     expect(services.crashLogger.recordError).toHaveBeenCalledWith('billing_failed', error);
   });
 

@@ -56,7 +56,7 @@ describe('the cached entitlement', () => {
     expect(queryHomeWeek(1)).toBeVisible();
   });
 
-  it('is unchanged by a fault, which is recorded', async () => {
+  it('is unchanged by a fault', async () => {
     const { services } = await renderSubscriber();
     const error = new Error('DEVELOPER_ERROR');
     jest.spyOn(services.billing, 'getEntitlement').mockRejectedValue(error);
@@ -64,6 +64,15 @@ describe('the cached entitlement', () => {
     await suspendApp(MINUTE_MS);
 
     expect(queryHomeWeek(3)).toBeVisible();
+  });
+
+  it('records a fault during a refresh', async () => {
+    const { services } = await renderSubscriber();
+    const error = new Error('DEVELOPER_ERROR');
+    jest.spyOn(services.billing, 'getEntitlement').mockRejectedValue(error);
+
+    await suspendApp(MINUTE_MS);
+
     expect(services.crashLogger.recordError).toHaveBeenCalledWith('billing_failed', error);
   });
 });
