@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
@@ -6,6 +6,8 @@ import type { PagerProps } from '../services/pager';
 
 export function Pager({ pageIndex, maxPageIndex, onPageChange, children }: PagerProps) {
   const pagerRef = useRef<PagerView>(null);
+  // Disabling the pager during a swipe could stop it between two pages.
+  const [isScrolling, setIsScrolling] = useState(false);
   useEffect(() => {
     pagerRef.current?.setPage(pageIndex);
   }, [pageIndex]);
@@ -21,7 +23,10 @@ export function Pager({ pageIndex, maxPageIndex, onPageChange, children }: Pager
       testID="pager"
       style={styles.pager}
       keyboardDismissMode="on-drag"
-      scrollEnabled={pageIndex < maxPageIndex}
+      scrollEnabled={isScrolling || pageIndex < maxPageIndex}
+      onPageScrollStateChanged={(event) =>
+        setIsScrolling(event.nativeEvent.pageScrollState !== 'idle')
+      }
       onPageSelected={(event) => selectPage(event.nativeEvent.position)}
     >
       {children}

@@ -17,7 +17,8 @@ const KEEP_AWAKE_LOCK = 'session';
 
 /** The real services that need no native code beyond what Expo Go includes. */
 export const expoServices: Omit<Services, 'billing' | 'callState' | 'crashLogger'> = {
-  openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+  // On Android, a shared connection closes when the handle from an earlier mount is collected.
+  openDatabase: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
   createId: randomUUID,
   flagStorage: AsyncStorage,
   audio: createAudio(),

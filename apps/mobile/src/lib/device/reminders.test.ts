@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => {
     setNotificationChannelAsync: createMock('createChannel'),
     requestPermissionsAsync: createMock('requestPermission'),
     cancelAllScheduledNotificationsAsync: createMock('cancelAll'),
+    dismissAllNotificationsAsync: createMock('dismissAll'),
     scheduleNotificationAsync: createMock('schedule'),
   };
 });
@@ -30,10 +31,10 @@ it('creates the channel before it asks for permission', async () => {
   expect(mockCalls).toEqual(['createChannel', 'requestPermission']);
 });
 
-it('cancels the old schedule before it sets the new one', async () => {
+it('removes scheduled and delivered reminders before it schedules new ones', async () => {
   await reminders.replaceSchedule(['08:00', '20:00'], 'Message');
 
-  expect(mockCalls).toEqual(['cancelAll', 'schedule', 'schedule']);
+  expect(mockCalls).toEqual(['cancelAll', 'dismissAll', 'schedule', 'schedule']);
 });
 
 it('schedules a daily trigger', async () => {

@@ -18,6 +18,8 @@ export const reminders: Reminders = {
   },
   async replaceSchedule(times, message) {
     await Notifications.cancelAllScheduledNotificationsAsync();
+    // A delivered reminder would keep its earlier text after discreet mode is turned on.
+    await Notifications.dismissAllNotificationsAsync();
     for (const time of times) {
       await Notifications.scheduleNotificationAsync({
         content: { body: message, sound: true },
