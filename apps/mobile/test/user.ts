@@ -1,6 +1,7 @@
 /** Drives and reads the app as a user does: by role and accessible name. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/ui/DelayedButton';
 import { TAB_ROLE } from '../src/components/ui/tabRole';
 import { advanceTime } from './system';
 
@@ -16,6 +17,11 @@ export const pressButton = (name: Name) => pressControl('button', name);
 export const selectOption = (name: Name) => pressControl('radio', name);
 export const toggleSwitch = (name: Name) => pressControl('switch', name);
 export const openTab = (name: Name) => pressControl(TAB_ROLE, name);
+
+export async function pressDelayedButton(name: Name): Promise<void> {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButton(name);
+}
 
 /** Presses twice before React can render the result of the first press. */
 export async function doubleTapButton(name: Name): Promise<void> {

@@ -12,7 +12,7 @@ import {
 import { answerScreening, deleteAllData, openReport } from '../flows';
 import { listTableRows } from '../htmlText';
 import { renderApp } from '../renderApp';
-import { getExposedText, openTab, pressButton, queryHeading } from '../user';
+import { getExposedText, openTab, pressButton, pressDelayedButton, queryHeading } from '../user';
 
 describe('AC8 the report of 10 sessions over 28 days lists adherence, pain logs and holds', () => {
   async function generateReport() {
@@ -123,7 +123,7 @@ describe('AC12 deleting all data returns to the disclaimer with an empty history
     await renderAfterDeletion();
     await pressButton('I understand');
     await answerScreening();
-    await pressButton('Save and continue');
+    await pressDelayedButton('Save and continue');
 
     await openTab('Progress');
 

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { answerScreening, playToEnd, savePainScore } from '../flows';
 import { renderApp } from '../renderApp';
-import { openTab, pressButton, queryButton, queryHeading } from '../user';
+import { openTab, pressButton, pressDelayedButton, queryButton, queryHeading } from '../user';
 
 describe('AC1 a fresh install shows only the disclaimer until it is accepted', () => {
   it('shows the disclaimer', async () => {
@@ -53,7 +53,7 @@ describe('AC2 goal painTension with pain 2 gives releaseFirst with no squeezes i
     const app = await renderApp({ hasSeenCueIntroduction: true });
     await pressButton('I understand');
     await answerScreening({ goal: 'painTension', painScore: 2 });
-    await pressButton('Save and continue');
+    await pressDelayedButton('Save and continue');
     return app;
   }
 
@@ -82,7 +82,7 @@ it('keeps the first session of a new user across a restart', async () => {
   const { restartApp } = await renderApp();
   await pressButton('I understand');
   await answerScreening();
-  await pressButton('Save and continue');
+  await pressDelayedButton('Save and continue');
   await pressButton('Start');
   await pressButton('Begin session');
   await playToEnd();

@@ -6,7 +6,7 @@ import { playToEnd, savePainScore, startSession } from '../flows';
 import { renderApp } from '../renderApp';
 import { REVEALING_WORDS } from '../revealingWords';
 import { advanceSeconds, suspendApp } from '../system';
-import { getExposedText, openTab, pressButton, queryHeading } from '../user';
+import { getExposedText, openTab, pressButton, pressDelayedButton, queryHeading } from '../user';
 
 describe('AC3 pain 7 after a session shows the care card and recommends release', () => {
   async function renderAfterPain() {
@@ -50,7 +50,7 @@ describe('AC6 eleven minutes in the background saves a partial session', () => {
 
   it('counts it as 0.5 in adherence', async () => {
     await renderAfterAbsence();
-    await pressButton('Skip this check');
+    await pressDelayedButton('Skip this check');
 
     await openTab('Progress');
     await openTab('Adherence');

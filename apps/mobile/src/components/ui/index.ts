@@ -4,6 +4,7 @@ export { Card } from './Card';
 export { CardHeading } from './CardHeading';
 export { Chip, ChipGroup } from './Chip';
 export { ChoiceCard } from './ChoiceCard';
+export { DelayedButton } from './DelayedButton';
 export { DetailRow } from './DetailRow';
 export { EmptyState } from './EmptyState';
 export { ErrorMessage } from './ErrorMessage';

@@ -5,11 +5,13 @@ import { screen } from '@testing-library/react-native';
 import { endSessionEarly, playToEnd, savePainScore, startSession } from '../../../test/flows';
 import { renderApp } from '../../../test/renderApp';
 import { REVEALING_WORDS } from '../../../test/revealingWords';
+import { advanceTime } from '../../../test/system';
 import {
   doubleTapButton,
   enterText,
   getExposedText,
   pressButton,
+  pressDelayedButton,
   pressControl,
   queryButton,
   queryHeading,
@@ -55,9 +57,18 @@ describe('the post-session check', () => {
   it('stores no pain log when it is skipped', async () => {
     const { database } = await renderCheck();
 
-    await pressButton('Skip this check');
+    await pressDelayedButton('Skip this check');
 
     expect(database.selectRows('SELECT * FROM pain_log')).toEqual([]);
+  });
+
+  it('is not skipped by the second tap of a double tap on End now', async () => {
+    await renderCheck();
+    await advanceTime(250);
+
+    await pressButton('Skip this check');
+
+    expect(queryHeading('How was it?')).toBeVisible();
   });
 
   it('says what skipping means after a completed squeeze session', async () => {

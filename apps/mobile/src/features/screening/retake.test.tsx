@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { answerScreening } from '../../../test/flows';
 import { renderApp } from '../../../test/renderApp';
-import { getExposedText, pressButton, queryHeading } from '../../../test/user';
+import { getExposedText, pressButton, pressDelayedButton, queryHeading } from '../../../test/user';
 
 async function renderRetakeResult() {
   const history = buildHistory({ sessions: buildSessions(1, { weekIndex: 5 }) });
@@ -26,7 +26,7 @@ describe('a retake in week 5', () => {
   it('keeps the earned week', async () => {
     await renderRetakeResult();
 
-    await pressButton('Save and continue');
+    await pressDelayedButton('Save and continue');
 
     expect(screen.getByText('Week 5 of 8 · Release first')).toBeVisible();
   });
@@ -34,7 +34,7 @@ describe('a retake in week 5', () => {
   it('applies the new track to the next session', async () => {
     await renderRetakeResult();
 
-    await pressButton('Save and continue');
+    await pressDelayedButton('Save and continue');
 
     expect(queryHeading('Seated release')).toBeVisible();
   });
@@ -42,7 +42,7 @@ describe('a retake in week 5', () => {
   it('keeps the earlier screening', async () => {
     const { database } = await renderRetakeResult();
 
-    await pressButton('Save and continue');
+    await pressDelayedButton('Save and continue');
 
     expect(database.selectRows('SELECT track FROM screening ORDER BY id')).toEqual([
       { track: 'strengthen' },

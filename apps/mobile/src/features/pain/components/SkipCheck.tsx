@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '../../../components/ui';
+import { DelayedButton, Text } from '../../../components/ui';
 
 interface SkipCheckProps {
   hasHoldTargetNote: boolean;
@@ -16,7 +16,7 @@ export function SkipCheck({ hasHoldTargetNote, isDiscreet, onSkip }: SkipCheckPr
           Skipped checks don’t count towards {isDiscreet ? 'your target' : 'longer holds'}.
         </Text>
       )}
-      <Button label="Skip this check" variant="text" onPress={onSkip} />
+      <DelayedButton label="Skip this check" variant="text" onPress={onSkip} />
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { CareCard } from '../../../components/CareCard';
 import { ClearanceNote } from '../../../components/ClearanceNote';
 import {
   BulletList,
-  Button,
+  DelayedButton,
   Card,
   ErrorMessage,
   Header,
@@ -70,7 +70,7 @@ export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: R
       footer={
         <>
           {save.hasFailed && <ErrorMessage />}
-          <Button label="Save and continue" isLoading={save.isPending} onPress={save.run} />
+          <DelayedButton label="Save and continue" isLoading={save.isPending} onPress={save.run} />
         </>
       }
     >

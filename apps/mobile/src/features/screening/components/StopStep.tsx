@@ -1,12 +1,12 @@
 import { StopCard } from '../../../components/StopCard';
-import { Button, Header, Screen, TopBar } from '../../../components/ui';
+import { DelayedButton, Header, Screen, TopBar } from '../../../components/ui';
 
 export function StopStep({ onBack, onContinue }: { onBack: () => void; onContinue: () => void }) {
   return (
     <Screen topBar={<TopBar onBack={onBack} eyebrow="Before your result" />}>
       <Header title="Get checked" />
       <StopCard />
-      <Button label="I understand" variant="inverse" onPress={onContinue} />
+      <DelayedButton label="I understand" variant="inverse" onPress={onContinue} />
     </Screen>
   );
 }
