@@ -47,6 +47,11 @@ export async function endSessionEarly(): Promise<void> {
   await pressButton('End now');
 }
 
+export async function stopForPain(): Promise<void> {
+  await pressButton('End');
+  await pressButton('It hurts');
+}
+
 export async function savePainScore(score: number): Promise<void> {
   await selectOption(`Pain ${score} of 10`);
   await pressButton('Save');

@@ -16,7 +16,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
 import { PrivacyScreen } from '../features/subscription/PrivacyScreen';
 import { TermsScreen } from '../features/subscription/TermsScreen';
-import { useHistoryStore, useOnboardingStore } from '../state';
+import { useHistoryStore, useOnboardingStore, usePendingCheckStore } from '../state';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,9 +27,12 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 export function RootNavigator() {
   const { hasAcceptedDisclaimer } = useOnboardingStore();
   const hasScreening = useHistoryStore().history.screenings.length > 0;
+  const { pendingCheck } = usePendingCheckStore();
+  const checkRoute = { name: 'PainCheck', params: { ...pendingCheck, hasStoppedForPain: true } };
+  const initialState = pendingCheck ? { routes: [{ name: 'Tabs' }, checkRoute] } : undefined;
 
   return (
-    <NavigationContainer theme={THEME}>
+    <NavigationContainer theme={THEME} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!hasAcceptedDisclaimer && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
         {hasAcceptedDisclaimer && !hasScreening && (

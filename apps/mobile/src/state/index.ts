@@ -16,3 +16,4 @@ export const useHistoryStore = () => useStore(useStores().history);
 export const useSettingsStore = () => useStore(useStores().settings);
 export const useLessonStore = () => useStore(useStores().lessons);
 export const useEntitlementStore = () => useStore(useStores().entitlement);
+export const usePendingCheckStore = () => useStore(useStores().pendingCheck);

@@ -7,6 +7,7 @@ import { loadEntitlementStore } from './entitlementStore';
 import { loadHistoryStore } from './historyStore';
 import { loadLessonStore } from './lessonStore';
 import { CUE_INTRODUCTION_FLAG, loadOnboardingStore } from './onboardingStore';
+import { loadPendingCheckStore } from './pendingCheckStore';
 import { loadSettingsStore } from './settingsStore';
 
 export type Stores = Awaited<ReturnType<typeof loadStores>>;
@@ -18,6 +19,7 @@ export async function loadStores(services: Services) {
 
   const onboarding = await loadOnboardingStore(connection, services);
   const history = await loadHistoryStore(connection, services.createId);
+  const pendingCheck = await loadPendingCheckStore(services);
   const settings = await loadSettingsStore(connection);
   const lessons = await loadLessonStore(connection);
   const entitlement = await loadEntitlementStore(connection, services);
@@ -28,10 +30,11 @@ export async function loadStores(services: Services) {
     await eraseDatabase(connection);
     onboarding.setState({ hasAcceptedDisclaimer: false, hasSeenCueIntroduction: false });
     history.setState({ history: { screenings: [], sessions: [], painLogs: [] } });
+    pendingCheck.getState().clearPendingCheck();
     settings.setState({ settings: DEFAULT_SETTINGS });
     lessons.setState({ readLessonIds: [] });
     entitlement.getState().resetEntitlement();
   }
 
-  return { onboarding, history, settings, lessons, entitlement, eraseStoredData };
+  return { onboarding, history, pendingCheck, settings, lessons, entitlement, eraseStoredData };
 }

@@ -4,15 +4,15 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { colors, radii, spacing } from '@plinth/tokens';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppStateListener } from '../../lib/hooks/useAppStateListener';
 import { IconButton } from './IconButton';
 import { SurfaceContext } from './surface';
 import { Heading } from './Text';
-import { useIsAppActive } from './useIsAppActive';
 
 interface SheetProps {
   title: string;
@@ -49,7 +49,8 @@ function Handle() {
 export function Sheet({ title, onClose, isContentDraggable = true, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   // The blur in the iOS app switcher does not cover a modal, so the content hides itself.
-  const opacity = useIsAppActive() ? 1 : 0;
+  const [opacity, setOpacity] = useState(1);
+  useAppStateListener((isActive) => setOpacity(isActive ? 1 : 0));
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView onAccessibilityEscape={onClose}>

@@ -2,7 +2,13 @@ import type { Settings } from '@plinth/domain';
 import { buildHistory } from '@plinth/domain/test';
 import { screen } from '@testing-library/react-native';
 
-import { endSessionEarly, playToEnd, savePainScore, startSession } from '../../../test/flows';
+import {
+  endSessionEarly,
+  playToEnd,
+  savePainScore,
+  startSession,
+  stopForPain,
+} from '../../../test/flows';
 import { renderApp } from '../../../test/renderApp';
 import { REVEALING_WORDS } from '../../../test/revealingWords';
 import { advanceTime } from '../../../test/system';
@@ -31,11 +37,6 @@ async function renderPainLog() {
   const app = await renderApp({ history: buildHistory() });
   await pressButton('Log pain');
   return app;
-}
-
-async function stopForPain() {
-  await pressButton('End');
-  await pressButton('It hurts');
 }
 
 describe('the post-session check', () => {
@@ -83,13 +84,16 @@ describe('the post-session check', () => {
     expect(getExposedText()).not.toMatch(REVEALING_WORDS);
   });
 
-  it('shows the questions in discreet mode once the neutral row is pressed', async () => {
-    await renderCheck(endSessionEarly, { discreet: true });
+  it.each([/^A few questions/, 'Save'])(
+    'shows the questions in discreet mode once %s is pressed',
+    async (buttonName) => {
+      await renderCheck(endSessionEarly, { discreet: true });
 
-    await pressButton(/^A few questions/);
+      await pressButton(buttonName);
 
-    expect(queryHeading('Pain during the session')).toBeVisible();
-  });
+      expect(queryHeading('Pain during the session')).toBeVisible();
+    },
+  );
 });
 
 describe('after "It hurts"', () => {

@@ -15,32 +15,27 @@ import { formatDuration } from '../../lib/format/numbers';
 import { useAndroidBack } from '../../lib/hooks/useAndroidBack';
 import { useAsyncAction } from '../../lib/hooks/useAsyncAction';
 import { useNow } from '../../lib/hooks/useNow';
-import { useServices } from '../../lib/services';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useHistoryStore, useSettingsStore } from '../../state';
+import { CheckHeader } from './components/CheckHeader';
 import { DiscardSheet } from './components/DiscardSheet';
-import { type PainDraft, PainForm } from './components/PainForm';
+import { PainForm } from './components/PainForm';
 import { SkipCheck } from './components/SkipCheck';
+import { usePainDraft } from './usePainDraft';
 
 export function PainCheckScreen({ navigation, route }: RootScreenProps<'PainCheck'>) {
   const { sessionId, hasStoppedForPain = false } = route.params;
   const now = useNow();
-  const { history, savePainLog } = useHistoryStore();
+  const { history } = useHistoryStore();
   const isDiscreet = useSettingsStore().settings.discreet;
-  const [painLogId] = useState(useServices().createId);
-  const [edits, setEdits] = useState<Partial<PainDraft>>({});
+  const session = history.sessions.findLast(({ id }) => id === sessionId);
+  const { draft, hasEdits, updateDraft, saveDraft, discardDraft } = usePainDraft(
+    session?.id ?? null,
+    hasStoppedForPain,
+  );
   const [isScoreRequired, setIsScoreRequired] = useState(false);
   const [isDiscardRequested, setIsDiscardRequested] = useState(false);
   const [careReason, setCareReason] = useState<CareReason | null>(null);
-
-  const session = history.sessions.findLast(({ id }) => id === sessionId);
-  const draft: PainDraft = {
-    pain: null,
-    flags: hasStoppedForPain ? ['pain'] : [],
-    effort: null,
-    note: '',
-    ...edits,
-  };
   const countsTowardHoldTarget =
     session?.status === 'completed' &&
     isSqueezeKind(session.kind) &&
@@ -53,12 +48,7 @@ export function PainCheckScreen({ navigation, route }: RootScreenProps<'PainChec
   }
 
   const save = useAsyncAction('storage_failed', async (pain: number) => {
-    const loggedAt = Date.now();
-    const localDate = toLocalDate(loggedAt);
-    const note = draft.note.trim();
-    const painLog = { ...draft, id: painLogId, sessionId, loggedAt, localDate, pain, note };
-    await savePainLog(painLog);
-    const reason = getCareReason(painLog);
+    const reason = getCareReason(await saveDraft(pain));
     if (reason) setCareReason(reason);
     else returnHome();
   });
@@ -71,10 +61,15 @@ export function PainCheckScreen({ navigation, route }: RootScreenProps<'PainChec
     else save.run(draft.pain);
   }
 
+  function discardCheck() {
+    discardDraft();
+    returnHome();
+  }
+
   function requestLeave() {
     if (!canLeave) setIsScoreRequired(true);
-    else if (Object.keys(edits).length > 0) setIsDiscardRequested(true);
-    else returnHome();
+    else if (hasEdits) setIsDiscardRequested(true);
+    else discardCheck();
   }
 
   useAndroidBack(requestLeave);
@@ -97,10 +92,7 @@ export function PainCheckScreen({ navigation, route }: RootScreenProps<'PainChec
       }
     >
       {session ? (
-        <Header
-          eyebrow={`${session.status === 'partial' ? 'Partial session' : 'Session'} saved · ${formatDuration(session.practisedSeconds)}`}
-          title="How was it?"
-        />
+        <CheckHeader session={session} today={toLocalDate(now)} />
       ) : (
         <Header
           eyebrow="Right now"
@@ -108,12 +100,8 @@ export function PainCheckScreen({ navigation, route }: RootScreenProps<'PainChec
           action={canLeave && <IconButton icon="close" label="Cancel" onPress={requestLeave} />}
         />
       )}
-      <DiscreetContent title="A few questions">
-        <PainForm
-          draft={draft}
-          isAfterSession={session !== undefined}
-          onChange={(changes) => setEdits((current) => ({ ...current, ...changes }))}
-        />
+      <DiscreetContent title="A few questions" isRequired={isScoreRequired}>
+        <PainForm draft={draft} isAfterSession={session !== undefined} onChange={updateDraft} />
       </DiscreetContent>
       {session && canLeave && (
         <SkipCheck
@@ -123,7 +111,7 @@ export function PainCheckScreen({ navigation, route }: RootScreenProps<'PainChec
         />
       )}
       {isDiscardRequested && (
-        <DiscardSheet onDiscard={returnHome} onClose={() => setIsDiscardRequested(false)} />
+        <DiscardSheet onDiscard={discardCheck} onClose={() => setIsDiscardRequested(false)} />
       )}
       {careReason && <CareSheet reason={careReason} onClose={returnHome} />}
     </Screen>

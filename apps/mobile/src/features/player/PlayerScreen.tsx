@@ -14,6 +14,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useHistoryStore, useOnboardingStore, useSettingsStore } from '../../state';
 import { CueIntroduction } from './components/CueIntroduction';
 import { GuidedPlayer } from './components/GuidedPlayer';
+import { leaveWithoutSession } from './leaveWithoutSession';
 
 export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>) {
   const { createId, crashLogger } = useServices();
@@ -40,7 +41,7 @@ export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>) {
   const ending = useAsyncAction('storage_failed', async (state: PlayerState) => {
     const session = toSessionRecord(state, details);
     if (!session) {
-      navigation.goBack();
+      leaveWithoutSession(navigation, state);
       return;
     }
     await saveSession(session).catch((error: unknown) => {
@@ -73,9 +74,9 @@ export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>) {
               onPress={() => ending.run(unsavedState)}
             />
             <Button
-              label="Leave without saving"
+              label="Leave anyway"
               variant="text"
-              onPress={() => navigation.goBack()}
+              onPress={() => leaveWithoutSession(navigation, unsavedState)}
             />
           </>
         }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useForegroundListener } from '../../lib/hooks/useForegroundListener';
+import { useForegroundListener } from '../../lib/hooks/useAppStateListener';
 import { useServices } from '../../lib/services';
 import type { NotificationPermission } from '../../lib/services/reminders';
 

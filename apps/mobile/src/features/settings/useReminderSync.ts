@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useForegroundListener } from '../../lib/hooks/useForegroundListener';
+import { useForegroundListener } from '../../lib/hooks/useAppStateListener';
 import { useServices } from '../../lib/services';
 import { createTaskQueue } from '../../lib/taskQueue';
 import { useSettingsStore } from '../../state';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useForegroundListener } from '../../lib/hooks/useForegroundListener';
+import { useForegroundListener } from '../../lib/hooks/useAppStateListener';
 import { useServices } from '../../lib/services';
 import { useEntitlementStore } from '../../state';
 

@@ -1,8 +1,8 @@
 import { isAudioEnabled } from '@plinth/domain';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useSettingsStore, useStores } from '../../state';
+import { useAppStateListener } from '../hooks/useAppStateListener';
 import { useServices } from '../services';
 import { createCuePlayer, type CuePlayer } from './cuePlayer';
 
@@ -19,13 +19,13 @@ export function useCuePlayer(): CuePlayer {
 
   useEffect(() => {
     if (needsSounds) cuePlayer.preloadSounds();
-    // A sound that backgrounding cuts off would resume by itself unless its player is released.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') cuePlayer.releaseSounds();
-      else if (needsSounds) cuePlayer.preloadSounds();
-    });
-    return () => subscription.remove();
   }, [cuePlayer, needsSounds]);
+
+  // A sound that backgrounding cuts off would resume by itself unless its player is released.
+  useAppStateListener((isActive) => {
+    if (!isActive) cuePlayer.releaseSounds();
+    else if (needsSounds) cuePlayer.preloadSounds();
+  });
 
   useEffect(
     () => () => {

@@ -6,15 +6,13 @@ import {
   MAX_NOTE_LENGTH,
   PAIN_FLAGS,
   type PainFlag,
-  type PainLog,
 } from '@plinth/domain';
 
 import { CareCard } from '../../../components/CareCard';
 import { PainScale } from '../../../components/PainScale';
 import { Chip, ChipGroup, Heading, ScalePicker, TextField } from '../../../components/ui';
 import { PAIN_FLAG_LABELS } from '../../../lib/format/labels';
-
-export type PainDraft = Pick<PainLog, 'flags' | 'effort' | 'note'> & { pain: number | null };
+import type { PainDraft } from '../usePainDraft';
 
 interface PainFormProps {
   draft: PainDraft;
