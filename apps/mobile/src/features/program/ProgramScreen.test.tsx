@@ -26,10 +26,10 @@ async function renderProgram(history: Partial<PracticeHistory>) {
 }
 
 it.each([
-  [0, 0, '0 sessions done. Week 2 opens after 8, or after 4 once 7 days have passed.'],
-  [3, 4, '3 sessions done. Week 2 opens after 5 more, or on Thu 18 Feb with 1 more.'],
-  [5, 4, '5 sessions done. Week 2 opens after 3 more, or on Thu 18 Feb.'],
-  [1, 9, '1 session done. Week 2 opens after 3 more.'],
+  [0, 0, '0 sessions done. You earn week 2 after 8, or after 4 once 7 days have passed.'],
+  [3, 4, '3 sessions done. You earn week 2 after 5 more, or on Thu 18 Feb with 1 more.'],
+  [5, 4, '5 sessions done. You earn week 2 after 3 more, or on Thu 18 Feb.'],
+  [1, 9, '1 session done. You earn week 2 after 3 more.'],
 ])(
   'says what remains after %i sessions in %i days',
   async (sessionCount, dayCount, expectedText) => {
@@ -57,6 +57,28 @@ it('shows the program as completed after week 8', async () => {
   await renderProgram({ sessions: buildSessions(8, { weekIndex: 8 }) });
 
   expect(screen.getByText(/^You have completed the program/)).toBeVisible();
+});
+
+it('shows the clearance note soon after surgery', async () => {
+  await renderProgram({ screenings: [buildScreening({ weeksSinceSurgery: 1 })] });
+
+  expect(queryHeading('Follow your clinician’s clearance')).toBeVisible();
+});
+
+it('replaces the purpose of the week while easing off', async () => {
+  await renderProgram({ painLogs: [buildPainLog({ pain: 6 })] });
+
+  expect(screen.getByText(/^Release work only/)).toBeVisible();
+});
+
+it('shows the stop card, not a suggestion, for a squeeze session on its day', async () => {
+  await renderProgram({
+    screenings: [buildScreening({ hasBleedingOrFever: true, screenedAt: NOW })],
+  });
+
+  await pressButton(/^First holds/);
+
+  expect(queryHeading('See a professional before you practise')).toBeOnTheScreen();
 });
 
 describe('picking a squeeze session while easing off', () => {

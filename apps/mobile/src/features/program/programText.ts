@@ -1,5 +1,6 @@
 import {
   CALENDAR_COMPLETION_CREDIT,
+  type EaseOffStatus,
   type LocalDate,
   PROGRAM_WEEK_COUNT,
   type ProgramProgress,
@@ -22,6 +23,14 @@ export function describeWeekState(week: ProgramWeek, progress: ProgramProgress):
   return week.state === 'completed' ? 'Completed' : 'Now';
 }
 
+/** A week's own purpose can ask for squeezes, so it is withheld while the user is easing off. */
+export function describeWeekPurpose(week: ProgramWeek, easeOff: EaseOffStatus | null): string {
+  if (!easeOff) return week.purpose;
+  return easeOff.reason === 'bleedingOrFever'
+    ? 'We don’t recommend a session today. See a professional first.'
+    : 'Release work only, while you ease off. It counts towards the week.';
+}
+
 /** Says what the earned week still needs. */
 export function describeRemainingWork(
   { eligibleWeekIndex, eligibleWeek }: ProgramProgress,
@@ -30,7 +39,9 @@ export function describeRemainingWork(
 ): string {
   const { credit, calendarCompletionDate } = eligibleWeek;
   const outcome =
-    eligibleWeekIndex === PROGRAM_WEEK_COUNT ? 'You finish' : `Week ${eligibleWeekIndex + 1} opens`;
+    eligibleWeekIndex === PROGRAM_WEEK_COUNT
+      ? 'You finish'
+      : `You earn week ${eligibleWeekIndex + 1}`;
   const opening = `${formatCount(credit, 'session')} done. ${outcome}`;
   const calendarShortfall = CALENDAR_COMPLETION_CREDIT - credit;
   const fullShortfall = WEEK_COMPLETION_CREDIT - credit;

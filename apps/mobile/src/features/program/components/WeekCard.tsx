@@ -1,5 +1,6 @@
 import {
   canSuggestSqueezes,
+  getEaseOffStatus,
   type ProgramProgress,
   type ProgramWeek,
   toLocalDate,
@@ -10,7 +11,7 @@ import { Card, Heading, ProgressBar, Text } from '../../../components/ui';
 import { formatCount } from '../../../lib/format/numbers';
 import { useDateFormatter } from '../../../lib/format/useDateFormatter';
 import { useHistoryStore } from '../../../state';
-import { describeRemainingWork, describeWeekState } from '../programText';
+import { describeRemainingWork, describeWeekPurpose, describeWeekState } from '../programText';
 import { WeekTemplates } from './WeekTemplates';
 
 interface WeekCardProps {
@@ -29,7 +30,7 @@ export function WeekCard({ week, progress, now }: WeekCardProps) {
         Week {week.index} · {describeWeekState(week, progress)}
       </Text>
       <Heading variant="titleLarge">{week.title}</Heading>
-      <Text>{week.purpose}</Text>
+      <Text>{describeWeekPurpose(week, getEaseOffStatus(history, now))}</Text>
       {week.state === 'active' && (
         <>
           <ProgressBar

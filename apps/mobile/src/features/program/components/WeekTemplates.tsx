@@ -1,4 +1,5 @@
 import {
+  getEaseOffStatus,
   getHoldTargetSeconds,
   getReleaseTemplates,
   getStartDecision,
@@ -53,6 +54,7 @@ export function WeekTemplates({ week, now }: { week: ProgramWeek; now: number })
       {pendingTemplate && releaseTemplate && (
         <ReleaseSuggestionSheet
           decision={getStartDecision(history, pendingTemplate, now)}
+          hasStopCard={getEaseOffStatus(history, now)?.reason === 'bleedingOrFever'}
           onStartRelease={() => startSession(releaseTemplate)}
           onStartAnyway={() => startSession(pendingTemplate)}
           onClose={() => setPendingTemplate(null)}

@@ -46,7 +46,10 @@ export function TrackCard({ history, now }: { history: PracticeHistory; now: num
             : 'You are still easing off, so we suggest only release work for now.'}
         </Text>
       )}
-      <Text>{eligibleWeekIndex === 1 ? fromFirstWeek : fromLaterWeek}</Text>
+      <Text>
+        {easeOff && 'After that: '}
+        {eligibleWeekIndex === 1 ? fromFirstWeek : fromLaterWeek}
+      </Text>
     </Card>
   );
 }
