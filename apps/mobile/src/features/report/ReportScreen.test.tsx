@@ -1,8 +1,10 @@
+import { DAY_MS } from '@plinth/domain';
 import { buildEntitlement, buildHistory, buildSessions } from '@plinth/domain/test';
 import { screen } from '@testing-library/react-native';
 
 import { openReport } from '../../../test/flows';
 import { renderApp } from '../../../test/renderApp';
+import { suspendApp } from '../../../test/system';
 import { enterText, getExposedText, pressButton, queryButton } from '../../../test/user';
 
 async function renderReport() {
@@ -24,6 +26,14 @@ it('defaults to the last 28 days', async () => {
   await renderReport();
 
   expect(getExposedText()).toContain('From, 19 Jan 2027\nTo, 15 Feb 2027');
+});
+
+it('moves the default range on to a new day', async () => {
+  await renderReport();
+
+  await suspendApp(DAY_MS);
+
+  expect(queryButton('To, 16 Feb 2027')).toBeVisible();
 });
 
 it('moves the start with an end that is picked before it', async () => {

@@ -1,5 +1,6 @@
 import {
   buildReport,
+  type DateRange,
   DEFAULT_REPORT_DAY_COUNT,
   getRecentDateRange,
   toLocalDate,
@@ -48,7 +49,8 @@ export function ReportScreen({ navigation }: RootScreenProps<'Report'>) {
   const [{ regionCode }] = useLocales();
   const reportGate = useFeatureGate({ kind: 'report' }, now);
   const csvGate = useFeatureGate({ kind: 'csvExport' }, now);
-  const [range, setRange] = useState(() => getRecentDateRange(DEFAULT_REPORT_DAY_COUNT, now));
+  const [pickedRange, setPickedRange] = useState<DateRange | null>(null);
+  const range = pickedRange ?? getRecentDateRange(DEFAULT_REPORT_DAY_COUNT, now);
   const report = reportGate.canAccess ? buildReport(history, range, now) : null;
   const isRangeEmpty = reportGate.canAccess && !report;
   const hasRecords = history.sessions.length + history.painLogs.length > 0;
@@ -70,7 +72,7 @@ export function ReportScreen({ navigation }: RootScreenProps<'Report'>) {
     <Screen topBar={<TopBar onBack={() => navigation.goBack()} eyebrow="For your clinician" />}>
       <Header title="Report" />
       {reportGate.canAccess ? (
-        <DateRangeFields range={range} now={now} onChange={setRange} />
+        <DateRangeFields range={range} now={now} onChange={setPickedRange} />
       ) : (
         <Card surface="inverse">
           <CardHeading icon="lock-closed-outline" title="Part of Premium" />
