@@ -23,7 +23,7 @@ export function SessionSection() {
       <SwitchRow
         icon="eye-off-outline"
         title="Discreet mode"
-        subtitle="No sound, neutral words and a dim guide"
+        subtitle="No sound. Home and sessions are dim, with neutral words"
         isOn={settings.discreet}
         onChange={(discreet) => update.run({ discreet })}
       />
