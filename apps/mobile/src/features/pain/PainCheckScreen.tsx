@@ -11,7 +11,6 @@ import { Keyboard } from 'react-native';
 import { CareSheet } from '../../components/CareCard';
 import { DiscreetContent } from '../../components/DiscreetContent';
 import { Button, ErrorMessage, Header, IconButton, Screen } from '../../components/ui';
-import { formatDuration } from '../../lib/format/numbers';
 import { useAndroidBack } from '../../lib/hooks/useAndroidBack';
 import { useAsyncAction } from '../../lib/hooks/useAsyncAction';
 import { useNow } from '../../lib/hooks/useNow';

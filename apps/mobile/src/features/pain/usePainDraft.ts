@@ -21,10 +21,11 @@ export function usePainDraft(sessionId: string | null, hasStoppedForPain: boolea
     note: '',
     ...edits,
   };
+  const storedLog = history.painLogs.findLast((painLog) => painLog.id === id);
   const recordError = (error: unknown) => crashLogger.recordError('storage_failed', error);
 
   async function saveDraft(pain: number): Promise<PainLog> {
-    const loggedAt = Date.now();
+    const loggedAt = storedLog?.loggedAt ?? Date.now();
     const localDate = toLocalDate(loggedAt);
     const painLog = { ...draft, id, sessionId, loggedAt, localDate, pain, note: draft.note.trim() };
     await savePainLog(painLog);
@@ -34,7 +35,7 @@ export function usePainDraft(sessionId: string | null, hasStoppedForPain: boolea
 
   function discardDraft() {
     clearPendingCheck();
-    if (history.painLogs.some((painLog) => painLog.id === id)) deletePainLog(id).catch(recordError);
+    if (storedLog) deletePainLog(id).catch(recordError);
   }
 
   useEffect(() => {
