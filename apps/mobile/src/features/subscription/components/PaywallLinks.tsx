@@ -13,6 +13,7 @@ export function PaywallLinks({ checkout }: { checkout: Checkout }) {
   return (
     <View style={styles.row}>
       <Touchable
+        aria-label="Restore purchases"
         aria-busy={isRestoring}
         disabled={checkout.isRunning}
         onPress={() => checkout.submitRequest({ kind: 'restore' })}
@@ -25,6 +26,7 @@ export function PaywallLinks({ checkout }: { checkout: Checkout }) {
         <Touchable
           key={routeName}
           role="link"
+          aria-label={routeName}
           onPress={() => navigation.navigate(routeName)}
           style={styles.link}
         >
