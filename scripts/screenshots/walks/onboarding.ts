@@ -58,6 +58,10 @@ async function walkUrgencyWithFever(driver: PreviewDriver) {
   await driver.pressButton('I understand');
   await driver.pressButton('Save and continue');
   await driver.captureFullScreen('home-stop-card');
+  await driver.openTab('Program');
+  await driver.captureScreen('program-stop-card');
+  await driver.pressButton(/^Squeeze and soften/);
+  await driver.captureScreen('program-stop-card-sheet');
 }
 
 async function walkPelvicPain(driver: PreviewDriver) {

@@ -2,7 +2,7 @@
 export const URGENT_SIGNS: readonly string[] = [
   'You can’t pass urine',
   'Heavy bleeding, or clots in your urine',
-  'Fever or shakes, above all after prostate surgery',
+  'Fever or shakes after surgery, or with pelvic pain',
   'Chest pain, breathlessness or calf pain after surgery',
   'Sudden, severe pain in a testicle',
   'New numbness around your genitals or anus',

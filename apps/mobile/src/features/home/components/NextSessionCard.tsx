@@ -13,7 +13,7 @@ import { formatMinutes } from '../../../lib/format/numbers';
 import { formatTemplateSummary } from '../../../lib/format/templates';
 import { useDateFormatter } from '../../../lib/format/useDateFormatter';
 
-const RING_DIAMETER = 88;
+const RING_DIAMETER = 96;
 
 interface NextSessionCardProps {
   overview: TodayOverview;
