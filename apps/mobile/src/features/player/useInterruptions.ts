@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 
+import { useAppStateListener } from '../../lib/hooks/useAppStateListener';
 import { useServices } from '../../lib/services';
 import type { PlayerRunner } from './playerRunner';
 
@@ -8,13 +9,10 @@ import type { PlayerRunner } from './playerRunner';
 export function useInterruptions({ dispatchEvent }: PlayerRunner): void {
   const { callState } = useServices();
 
+  useAppStateListener((isActive) => dispatchEvent(isActive ? 'return' : 'leave'));
+
   useEffect(() => {
-    const subscriptions = [
-      callState.addCallListener(() => dispatchEvent('leave')),
-      AppState.addEventListener('change', (appState) =>
-        dispatchEvent(appState === 'active' ? 'return' : 'leave'),
-      ),
-    ];
+    const subscriptions = [callState.addCallListener(() => dispatchEvent('leave'))];
     // Only Android has focus events; iOS reports a loss of focus as the `inactive` state.
     if (Platform.OS === 'android') {
       subscriptions.push(
