@@ -44,7 +44,7 @@ function getPriorityLessonIds(history: PracticeHistory, now: number): string[] {
   const lessonIds: string[] = [];
   if (hasRecentBleedingOrFever(history, now)) lessonIds.push('getting-help');
   if (isEasingOff(history, now)) lessonIds.push('flare-ups');
-  if (goal === 'postSurgery' || needsClearanceNote(screening, now)) lessonIds.push('after-surgery');
+  if (goal === 'postSurgery' || needsClearanceNote(history, now)) lessonIds.push('after-surgery');
   if (!canSuggestSqueezes(history, now)) lessonIds.push(...NO_SQUEEZE_LESSON_IDS);
   return [...lessonIds, ...GOAL_LESSON_IDS[goal]];
 }

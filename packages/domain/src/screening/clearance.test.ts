@@ -14,12 +14,14 @@ describe('needsClearanceNote', () => {
     ({ weeksSinceSurgery, daysAgo, expected }) => {
       const screening = buildScreening({ weeksSinceSurgery, screenedAt: getTimeDaysAgo(daysAgo) });
 
-      expect(needsClearanceNote(screening, NOW)).toBe(expected);
+      expect(needsClearanceNote({ screenings: [screening] }, NOW)).toBe(expected);
     },
   );
 
   it('is true for goal postSurgery with no number', () => {
-    expect(needsClearanceNote(buildScreening({ goal: 'postSurgery' }), NOW)).toBe(true);
+    const screenings = [buildScreening({ goal: 'postSurgery' })];
+
+    expect(needsClearanceNote({ screenings }, NOW)).toBe(true);
   });
 });
 

@@ -1,12 +1,13 @@
 import {
-  getEaseOffStatus,
   getHoldTargetSeconds,
   getReleaseTemplates,
   getStartDecision,
   getTemplate,
   isSqueezeKind,
+  isStopCardDay,
   type ProgramWeek,
   type SessionTemplate,
+  toLocalDate,
 } from '@plinth/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -54,7 +55,7 @@ export function WeekTemplates({ week, now }: { week: ProgramWeek; now: number })
       {pendingTemplate && releaseTemplate && (
         <ReleaseSuggestionSheet
           decision={getStartDecision(history, pendingTemplate, now)}
-          hasStopCard={getEaseOffStatus(history, now)?.reason === 'bleedingOrFever'}
+          hasStopCard={isStopCardDay(history, toLocalDate(now))}
           onStartRelease={() => startSession(releaseTemplate)}
           onStartAnyway={() => startSession(pendingTemplate)}
           onClose={() => setPendingTemplate(null)}

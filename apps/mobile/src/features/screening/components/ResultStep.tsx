@@ -77,7 +77,7 @@ export function ResultStep({ answers, onEditPage, onSaved, onBack, onCancel }: R
       <Header title="Your track" />
       {isSeverePain(answers.painScore) && <CareCard reason="severePain" />}
       <TrackCard history={resultingHistory} now={now} />
-      {needsClearanceNote(screening, now) && <ClearanceNote />}
+      {needsClearanceNote(resultingHistory, now) && <ClearanceNote />}
       <Card>
         <Heading variant="eyebrow" color="secondary">
           Why
